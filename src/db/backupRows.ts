@@ -1,18 +1,17 @@
 import type { PhotoKey } from '../domain/photos/photo';
 import type { Reader } from './database';
 import { LIST, selectJson } from './json';
-import { LABELLED_TWIN_MARKS, SHELVES, TWIN_MARK } from './shelves';
+import { HAS_TWIN, hasLabels, SHELVES } from './shelves';
 
-/** Photos that are labelled, are twins of labelled ones, or have been uploaded. */
 export function selectKeysWorthKeeping(sql: Reader) {
   const shelves = SHELVES.map(
-    ({ photos }) => `SELECT photoKey, ${TWIN_MARK} AS mark FROM ${photos} photo`,
+    (shelf) =>
+      `SELECT photoKey FROM ${shelf.photos} photo
+       WHERE ${hasLabels(shelf)} OR ${HAS_TWIN} OR photoKey IN (SELECT photoKey FROM Upload)`,
   );
   return selectJson<PhotoKey[]>(
     sql,
-    `WITH labelled AS MATERIALIZED (${LABELLED_TWIN_MARKS})
-     SELECT json_group_array(photoKey) FROM (${shelves.join(' UNION ALL ')})
-     WHERE mark IN labelled OR photoKey IN (SELECT photoKey FROM Upload)`,
+    `SELECT json_group_array(photoKey) FROM (${shelves.join(' UNION ALL ')})`,
   );
 }
 

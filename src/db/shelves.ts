@@ -9,9 +9,9 @@ export type Shelf = (typeof SHELVES)[number];
 export const hasLabels = ({ tags, link }: Shelf) =>
   `(photo.name IS NOT NULL OR EXISTS (SELECT 1 FROM ${tags} WHERE ${link} = photo.${link}))`;
 
-/** Twins share this. An unlabelled twin is evidence: it makes a doubtful match ambiguous. */
-export const TWIN_MARK = `(ifnull(photo.filename, '') || '/' || ifnull(photo.creationTime, ''))`;
+const TWIN_MARK = `ifnull(creationTime, 0), ifnull(filename, '')`;
 
-export const LABELLED_TWIN_MARKS = SHELVES.map(
-  (shelf) => `SELECT ${TWIN_MARK} FROM ${shelf.photos} photo WHERE ${hasLabels(shelf)}`,
-).join(' UNION ALL ');
+/** Even an unlabelled twin is worth remembering: it makes a doubtful match ambiguous. */
+export const HAS_TWIN = `(${TWIN_MARK}) IN (
+  SELECT * FROM (${SHELVES.map(({ photos }) => `SELECT ${TWIN_MARK} FROM ${photos}`).join(' UNION ALL ')})
+  GROUP BY 1, 2 HAVING count(*) > 1)`;

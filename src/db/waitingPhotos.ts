@@ -4,7 +4,7 @@ import type { Reader, Transaction } from './database';
 import { LIST, selectJson } from './json';
 import { updateScanDigest } from './libraryState';
 import { insertPhotos, PHOTO_COLUMNS, PHOTO_VALUES, photoRow } from './photos';
-import { hasLabels, LABELLED_TWIN_MARKS, TWIN_MARK, WAITING } from './shelves';
+import { HAS_TWIN, hasLabels, WAITING } from './shelves';
 
 /** Deletes photos' rows, once their labels are safe among the waiting. */
 export async function setAside(tx: Transaction, keys: PhotoKey[], now: number) {
@@ -70,6 +70,6 @@ export const deleteIdleWaiting = (tx: Transaction, waitingSince: number) =>
     `DELETE FROM WaitingPhoto AS photo
      WHERE waitingSince <= ? AND NOT ${hasLabels(WAITING)}
        AND photoKey NOT IN (SELECT photoKey FROM Upload UNION ALL SELECT photoKey FROM UploadJob)
-       AND ${TWIN_MARK} NOT IN (${LABELLED_TWIN_MARKS})`,
+       AND (${HAS_TWIN}) IS NOT TRUE`,
     [waitingSince],
   );

@@ -51,8 +51,7 @@ export const loosePrint: Trait = (photo) => {
 /** Pairs photos seen somewhere with known ones, one rule after another. Nothing is guessed. */
 export class Pairing<Seen extends Identity> {
   readonly knownBySeen = new Map<Seen, KnownPhoto>();
-  /** Those that looked like a known photo, but not like exactly one. */
-  readonly contested = new Set<Seen>();
+
   private readonly taken = new Set<KnownPhoto>();
 
   constructor(
@@ -89,9 +88,8 @@ export class Pairing<Seen extends Identity> {
     const knownByValue = groupBy(unpaired, trait);
     for (const [value, seen] of groupBy(this.unpairedSeen(), trait)) {
       const known = value === null ? undefined : knownByValue.get(value);
-      if (!known?.some(isEligible)) continue;
-      if (known.length === 1 && seen.length === 1) this.pair(seen[0], known[0]);
-      else seen.forEach((photo) => this.contested.add(photo));
+      if (known?.length === 1 && seen.length === 1 && isEligible(known[0]))
+        this.pair(seen[0], known[0]);
     }
     return this;
   }

@@ -21,7 +21,7 @@ export interface SyncPlan {
   departed: PhotoKey[];
   /** Departed or waiting photos that were found, as they are now. */
   returned: KeyedPhoto[];
-  /** New assets that resemble a waiting photo, but not beyond doubt. */
+  /** New assets that could be mistaken for a known photo. */
   contested: Asset[];
   fresh: Asset[];
 }
@@ -80,6 +80,13 @@ function pairEditedInPlace(pairing: Pairing<Asset>, assets: Asset[], known: Know
   }
 }
 
+function lookAlikes(assets: Asset[], known: KnownPhoto[]): Set<Asset> {
+  // Seconds are far cheaper to compare than prints, and rule out nearly every photo.
+  const seconds = new Set(assets.map(secondOf));
+  const prints = new Set(known.filter((photo) => seconds.has(secondOf(photo))).map(loosePrint));
+  return new Set(prints.size > 0 ? assets.filter((asset) => prints.has(loosePrint(asset))) : []);
+}
+
 /** Decides which asset of a whole scan is which photo. docs/adr/001 gives the rules' reasons. */
 export function reconcile(assets: Asset[], known: KnownPhoto[], now: number): SyncPlan {
   if (known.length === 0) return { departed: [], returned: [], contested: [], fresh: assets };
@@ -101,10 +108,11 @@ export function reconcile(assets: Asset[], known: KnownPhoto[], now: number): Sy
   });
 
   const unpaired = pairing.unpairedSeen();
+  const contested = lookAlikes(unpaired, known);
   return {
     departed: displaced.filter(({ state }) => state === 'present').map(({ key }) => key),
     returned,
-    contested: unpaired.filter((asset) => pairing.contested.has(asset)),
-    fresh: unpaired.filter((asset) => !pairing.contested.has(asset)),
+    contested: [...contested],
+    fresh: unpaired.filter((asset) => !contested.has(asset)),
   };
 }
