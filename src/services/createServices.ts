@@ -65,7 +65,7 @@ export async function createServices(device: Device, clock = systemClock) {
     viewer: createViewerStore(),
     newPhotos: createNewPhotos(core, tools, labelling),
     send: createSending(core, tools, history),
-    uploads: createUploadQueue(core, { accounts, transfer, history, originals }),
+    uploads: createUploadQueue(core, { transfer, history, originals }),
     automaticCopy: createAutomaticCopy(core, backup),
     waiting: createWaiting(core, writer),
     keywords: createKeywordImport(core, writer, originals),

@@ -10,7 +10,7 @@ const RESERVED_ON_WINDOWS = /^(?:con|prn|aux|nul|com\d|lpt\d)$/i;
 export function safeName(text: string): string {
   const name = tidyText(text.replace(/[*?<>\u202a-\u202e\u2066-\u2069]/g, ''))
     .replace(/^[\s./\\:|~]+|[\s./\\:|]+$/g, '')
-    .replaceAll(': ', ' - ')
+    .replace(/( ?:)+ /g, ' - ')
     .replace(/[/\\:|]/g, '-')
     .replaceAll('"', "'");
   return RESERVED_ON_WINDOWS.test(name) ? `${name}_` : name;

@@ -17,23 +17,18 @@ import { PROVIDERS, type Provider } from '../../domain/uploads/providers';
 import { createUploadStore, type Hold } from '../../store/uploadStore';
 import type { Core } from '../core';
 import type { Originals } from '../sync/originals';
-import type { Accounts } from './accounts';
 import type { UploadHistory } from './history';
 import type { Transfer } from './transfer';
 import { createWorker } from './worker';
 
 interface Collaborators {
-  accounts: Accounts;
   transfer: Transfer;
   history: UploadHistory;
   originals: Originals;
 }
 
 /** The owner's hold on the queue, and the conditions under which its workers may run. */
-export function createUploadQueue(
-  core: Core,
-  { accounts, transfer, history, originals }: Collaborators,
-) {
+export function createUploadQueue(core: Core, { transfer, history, originals }: Collaborators) {
   const { db, device, clock, preferences } = core;
   const store = createUploadStore(db);
   const workers = PROVIDERS.map((provider) =>
@@ -59,12 +54,6 @@ export function createUploadQueue(
   }
 
   preferences.subscribe((now, before) => now.wifiOnly !== before.wifiOnly && adjust());
-  accounts.store.subscribe((connected) => {
-    PROVIDERS.forEach(
-      (provider, i) => connected[provider] ?? workers[i].interrupt({ abort: true }),
-    );
-    wake();
-  });
 
   const change = (work: (tx: Transaction) => Promise<unknown>) => store.changeJobs(work).then(wake);
   const retry = (ids: string[]) =>
