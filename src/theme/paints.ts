@@ -12,7 +12,7 @@ export const PEN_COLORS = {
 
 export const FRAME_PAINTS = {
   white: palette.sand[0],
-  black: palette.sand[950],
+  black: palette.sand[1000],
   cream: '#F6EEDD',
   gold: '#C9A24B',
   coral: palette.coral[500],

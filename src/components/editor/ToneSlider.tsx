@@ -8,6 +8,9 @@ import { size, useColors } from '../../theme';
 import { Tappable, Text } from '../ui';
 import { OptionRow } from './OptionRow';
 
+/** The slider takes a value of 0 for no value at all, so its scale is kept clear of 0. */
+const NEUTRAL = 200;
+
 export function ToneSlider({
   editor,
   setting,
@@ -31,16 +34,16 @@ export function ToneSlider({
         aria-valuenow={live}
         aria-valuemin={-100}
         aria-valuemax={100}
-        minimumValue={-100}
-        maximumValue={100}
+        minimumValue={NEUTRAL - 100}
+        maximumValue={NEUTRAL + 100}
         step={5}
         tapToSeek
-        value={settled}
+        value={NEUTRAL + settled}
         minimumTrackTintColor={colors.track}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors.accent}
-        onValueChange={(percent) => editor.preview(setTo(percent))}
-        onSlidingComplete={(percent) => editor.commit(setTo(percent))}
+        onValueChange={(value) => editor.preview(setTo(value - NEUTRAL))}
+        onSlidingComplete={(value) => editor.commit(setTo(value - NEUTRAL))}
         style={styles.slider}
       />
       <Tappable

@@ -6,33 +6,42 @@ import type { EditChange, EditorStore } from '../../store/editorStore';
 /** Given where a finger came down, says what each later position does to the edit. */
 type Follow = (touch: Point) => (finger: Point) => EditChange;
 
-function createDrag(editor: EditorStore, firstFollow: Follow) {
-  let follow = firstFollow;
+/** Apart from the gesture, whose inline callbacks are compiled to copy the variables they use. */
+function createDrag(editor: EditorStore) {
+  let follow: Follow;
   let changeAt: ReturnType<Follow>;
-  let change: EditChange = (edit) => edit;
-  const preview = ({ x, y }: Point) => editor.preview((change = changeAt({ x, y })));
+  let change: EditChange | null = null;
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin(({ x, y }) => {
-      changeAt = follow({ x, y });
-      preview({ x, y });
-    })
-    .onStart(preview)
-    .onUpdate(preview)
-    .onFinalize(() => {
-      editor.commit(change);
-      change = (edit) => edit;
-    });
+  function move({ x, y }: Point) {
+    change = changeAt({ x, y });
+    editor.preview(change);
+  }
 
-  return { gesture, setFollow: (latest: Follow) => void (follow = latest) };
+  return {
+    move,
+    setFollow: (latest: Follow) => void (follow = latest),
+    begin(touch: Point) {
+      changeAt = follow({ x: touch.x, y: touch.y });
+      move(touch);
+    },
+    end() {
+      if (change) editor.commit(change);
+      change = null;
+    },
+  };
 }
 
 /** A drag that previews as it goes, and becomes one step of the history when the finger lifts. */
 export function useDrag(editor: EditorStore, follow: Follow) {
-  const [drag] = useState(() => createDrag(editor, follow));
+  const [drag] = useState(() => createDrag(editor));
   useLayoutEffect(() => drag.setFollow(follow));
-  return drag.gesture;
+
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin(drag.begin)
+    .onStart(drag.move)
+    .onUpdate(drag.move)
+    .onFinalize(drag.end);
 }

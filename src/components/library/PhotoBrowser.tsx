@@ -44,6 +44,7 @@ export function PhotoBrowser({ album, renderHeader, renderBanners, empty }: Prop
   const sort = orders.find((order) => order === preferred) ?? orders[0];
   const search = useSearch(album ?? EVERYTHING, sort);
   const { results, store, query } = search;
+  const isSearchOpen = useStore(store, ({ isOpen }) => isOpen);
 
   const [selection] = useState(createSelectionStore);
   const isSelecting = useStore(selection, ({ isActive }) => isActive);
@@ -120,7 +121,7 @@ export function PhotoBrowser({ album, renderHeader, renderBanners, empty }: Prop
             />
           )}
         </View>
-        {renderBanners?.(search.isActive)}
+        {renderBanners?.(search.isActive || isSearchOpen)}
       </View>
       {body()}
       {isSelecting && <SelectionBar selection={selection} />}

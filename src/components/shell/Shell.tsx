@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { usePreference, useServices } from '../../hooks/useServices';
 import { SchemeContext, schemes } from '../../theme';
-import { OverlayHost, ToastHost } from '../ui';
+import { OverlayHost } from '../ui';
 
 /** What every screen sits in: the colour scheme, gestures, keyboard, sheets and toasts. */
 export function Shell({ children }: { children: ReactNode }) {
@@ -21,7 +21,6 @@ export function Shell({ children }: { children: ReactNode }) {
       >
         <KeyboardProvider>
           <OverlayHost>{children}</OverlayHost>
-          <ToastHost />
         </KeyboardProvider>
       </GestureHandlerRootView>
     </SchemeContext>

@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { ToastHost } from './ToastHost';
 
 /** Without a value it means that the overlay was dismissed. */
 export type Close<Value> = (value?: Value) => void;
@@ -11,8 +12,8 @@ const PresentContext = createContext<Present>(() => Promise.reject(new Error('No
 export const usePresent = () => use(PresentContext);
 
 /**
- * Shows sheets and dialogs above every screen. They are plain views, because iOS cannot open the
- * share sheet or another modal while a native modal is closing.
+ * Shows sheets, dialogs and toasts above every screen. They are plain views, because iOS cannot
+ * open the share sheet or another modal while a native modal is closing.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [layers, setLayers] = useState<{ id: number; node: ReactNode }[]>([]);
@@ -42,6 +43,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           {node}
         </View>
       ))}
+      <ToastHost atTop={layers.length > 0} />
     </PresentContext>
   );
 }

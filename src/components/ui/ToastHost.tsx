@@ -11,11 +11,13 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function ToastHost() {
+/** `atTop` keeps toasts off an open sheet. */
+export function ToastHost({ atTop }: { atTop: boolean }) {
   const { toasts, clock } = useServices();
   const { toast, floor } = useStore(toasts);
   const inverse = use(SchemeContext) === 'dark' ? 'light' : 'dark';
-  const bottom = useSafeAreaInsets().bottom + Math.max(PILL_BAR_CLEARANCE, floor + spacing.sm);
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + Math.max(PILL_BAR_CLEARANCE, floor + spacing.sm);
 
   useEffect(() => {
     if (!toast) return;
@@ -29,8 +31,9 @@ export function ToastHost() {
   return (
     <SchemeContext value={inverse}>
       <KeyboardStickyView
-        offset={{ opened: bottom - spacing.sm }}
-        style={[styles.anchor, { bottom }]}
+        enabled={!atTop}
+        offset={{ opened: atTop ? 0 : bottom - floor - spacing.sm }}
+        style={[styles.anchor, atTop ? { top: insets.top + spacing.sm } : { bottom }]}
       >
         <View testID="toast" style={[styles.toast, { backgroundColor: schemes[inverse].field }]}>
           <View style={styles.words}>

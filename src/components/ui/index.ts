@@ -17,4 +17,3 @@ export { Backdrop, Sheet } from './Sheet';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';
-export { ToastHost } from './ToastHost';

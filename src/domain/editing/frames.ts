@@ -1,6 +1,6 @@
 import { range } from '../collections';
 import type { Rect, Size } from '../geometry';
-import { wholeOf, type Frame } from './edit';
+import type { Frame } from './edit';
 
 export type FramePaint = 'white' | 'black' | 'cream' | 'gold' | 'coral';
 
@@ -24,6 +24,9 @@ const inset = ({ width, height }: Size, by: number, bottom = by): Rect => ({
   height: height - by - bottom,
 });
 
+/** Larger than the picture, so that smoothing leaves no rim of it showing. */
+const outline = (size: Size) => box(inset(size, -size.width));
+
 /** Two perforated strips along the longer sides. */
 function film({ width, height }: Size, unit: number): FrameLayer[] {
   const [length, breadth] = [Math.max(width, height), Math.min(width, height)];
@@ -39,7 +42,7 @@ function film({ width, height }: Size, unit: number): FrameLayer[] {
     }),
   );
   return [
-    { paint: 'black', path: box(wholeOf({ width, height })) + box(lengthways(opening)) },
+    { paint: 'black', path: outline({ width, height }) + box(lengthways(opening)) },
     { paint: 'white', path: holes.join('') },
   ];
 }
@@ -47,7 +50,7 @@ function film({ width, height }: Size, unit: number): FrameLayer[] {
 /** Frames lie over the picture's edge, so a framed photo keeps its size. */
 export function frameLayers(frame: Frame, size: Size): FrameLayer[] {
   const unit = Math.min(size.width, size.height) / 100;
-  const around = (opening: Rect, radius?: number) => box(wholeOf(size)) + box(opening, radius);
+  const around = (opening: Rect, radius?: number) => outline(size) + box(opening, radius);
 
   switch (frame) {
     case 'mat':

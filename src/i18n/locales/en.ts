@@ -103,7 +103,7 @@ export const en = {
     none: 'Deselect all',
     selected: 'selected',
     group: 'All of %{heading}',
-    hint: 'Slide sideways across photos to select many at once.',
+    hint: 'Slide across photos to select many.',
   },
 
   actions: {
