@@ -1,10 +1,17 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { Image } from 'expo-image';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
+import { useSharedValue } from 'react-native-reanimated';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { range } from '../../domain/collections';
+import { clamp } from '../../domain/geometry';
 import type { PhotoKey } from '../../domain/photos/photo';
 import type { PhotoSequence } from '../../domain/search/results';
 import { usePhoto } from '../../hooks/useLibrary';
@@ -17,6 +24,8 @@ import { Notice } from '../ui';
 
 /** The carousel loops over all its data on each render, so it gets only this many on either side. */
 export const PAGER_REACH = 30;
+
+const PAGE_TURN = { type: 'timing', duration: 220 } as const;
 
 function ZoomablePhoto({ photoKey }: { photoKey: PhotoKey }) {
   const { device, dates } = useServices();
@@ -63,18 +72,39 @@ export function PhotoPager({ photos, centre, current, onSwipe }: Props) {
     [photos, centre],
   );
 
+  const carousel = useRef<CarouselRef>(null);
+  const progress = useSharedValue(0);
+
+  const configurePan = useCallback(
+    (pan: CarouselPanGesture) => {
+      const settleOnNearest = () => {
+        const index = clamp(Math.round(progress.get()), 0, cells.length - 1);
+        carousel.current?.scrollTo({ index, animated: true });
+      };
+      pan.maxPointers(1).activeOffsetX([-20, 20]);
+      // Left alone, the carousel springs back if the finger pauses, however far it has gone.
+      pan.onEnd(({ translationX }) => {
+        'worklet';
+        if (Math.abs(translationX) > width / 2) scheduleOnRN(settleOnNearest);
+      });
+    },
+    [progress, cells, width],
+  );
+
   return (
     <View testID="pager" onLayout={onLayout} style={[styles.fill, { backgroundColor: stage }]}>
       <Carousel
         key={centre}
+        ref={carousel}
+        progress={progress}
         data={cells}
         defaultIndex={cells.indexOf(centre)}
         loop={false}
         renderWindowSize={3}
         itemSize={width}
-        animation={{ type: 'timing', duration: 220 }}
+        animation={PAGE_TURN}
         style={styles.fill}
-        onConfigurePanGesture={(pan) => pan.maxPointers(1).activeOffsetX([-20, 20])}
+        onConfigurePanGesture={configurePan}
         onSnapToItem={(index) => onSwipe(cells[index])}
         renderItem={({ item: cell }) => (
           <View aria-hidden={cell !== current} style={styles.page}>

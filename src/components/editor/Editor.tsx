@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { flipped, rotated } from '../../domain/editing/edit';
 import type { Tile } from '../../domain/editing/tiles';
 import type { PhotoKey } from '../../domain/photos/photo';
+import { useBackButton } from '../../hooks/useSystemEvents';
 import { t } from '../../i18n';
 import { createEditorStore } from '../../store/editorStore';
 import { size, spacing } from '../../theme';
@@ -24,6 +25,8 @@ export function Editor({ photoKey, preview }: { photoKey: PhotoKey; preview: Til
   const canUndo = useStore(editor, ({ at }) => at > 0);
   const canRedo = useStore(editor, ({ steps, at }) => at < steps.length - 1);
   const { save, isSaving, hasChanges, flattening } = useSaveEdit(photoKey, editor);
+
+  useBackButton(goBack);
 
   const toolButton = (name: Tool) => ({
     label: t(`editor.tools.${name}`),

@@ -39,8 +39,9 @@ function readNumbers(numbers: string[], { calendar, thisYear }: DateContext): Da
 function readBesideMonth(month: number, numbers: string[], thisYear: number): DateParts | null {
   const [date, ...shortYears] = numbers.filter((digits) => digits.length <= 2);
   const years = [...shortYears, ...numbers.filter((digits) => digits.length > 2)];
-  if (years.length > 1) return null;
-  return { year: readYear(years[0], thisYear), month, date: date ? Number(date) : undefined };
+  const year = readYear(years[0], thisYear);
+  if (years.length > (year ? 1 : 0)) return null;
+  return { year, month, date: date ? Number(date) : undefined };
 }
 
 /** Reads folded text such as "14th of march", "sept. 2019" or "3/14/15". */
