@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { PhotoKey } from '../../domain/photos/photo';
 import type { PhotoSequence } from '../../domain/search/results';
 import { useLibrary, usePhoto } from '../../hooks/useLibrary';
@@ -48,8 +48,11 @@ export function PhotoDetail({ photoKey, gridCell }: { photoKey: PhotoKey; gridCe
   const photo = usePhoto(photos.keyAt(cell));
 
   const jumpTo = (next: number) => setPlace({ cell: next, centre: next });
-  const swipeTo = (next: number) =>
-    Math.abs(next - centre) === PAGER_REACH ? jumpTo(next) : setPlace({ cell: next, centre });
+  const swipeTo = useCallback(
+    (next: number) =>
+      setPlace({ cell: next, centre: Math.abs(next - centre) === PAGER_REACH ? next : centre }),
+    [centre],
+  );
 
   return (
     <>
@@ -83,7 +86,13 @@ export function PhotoDetail({ photoKey, gridCell }: { photoKey: PhotoKey; gridCe
         bar={photo && <ActionBar photoKey={photo.key} />}
       >
         {photo || status === 'ready' ? (
-          <PhotoPager photos={photos} centre={centre} current={cell} onSwipe={swipeTo} />
+          <PhotoPager
+            key={centre}
+            photos={photos}
+            centre={centre}
+            current={cell}
+            onSwipe={swipeTo}
+          />
         ) : (
           <LibraryPending />
         )}

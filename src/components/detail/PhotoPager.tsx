@@ -1,8 +1,8 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { Image } from 'expo-image';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -11,7 +11,6 @@ import {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { range } from '../../domain/collections';
-import { clamp } from '../../domain/geometry';
 import type { PhotoKey } from '../../domain/photos/photo';
 import type { PhotoSequence } from '../../domain/search/results';
 import { usePhoto } from '../../hooks/useLibrary';
@@ -72,33 +71,33 @@ export function PhotoPager({ photos, centre, current, onSwipe }: Props) {
     [photos, centre],
   );
 
-  const carousel = useRef<CarouselRef>(null);
-  const progress = useSharedValue(0);
+  const firstPage = cells.indexOf(centre);
+  const offset = useSharedValue(-firstPage * width);
 
   const configurePan = useCallback(
     (pan: CarouselPanGesture) => {
-      const settleOnNearest = () => {
-        const index = clamp(Math.round(progress.get()), 0, cells.length - 1);
-        carousel.current?.scrollTo({ index, animated: true });
-      };
       pan.maxPointers(1).activeOffsetX([-20, 20]);
       // Left alone, the carousel springs back if the finger pauses, however far it has gone.
       pan.onEnd(({ translationX }) => {
         'worklet';
-        if (Math.abs(translationX) > width / 2) scheduleOnRN(settleOnNearest);
+        if (Math.abs(translationX) < width / 2) return;
+        const page = clamp(Math.round(-offset.get() / width), 0, cells.length - 1);
+        offset.set(
+          withTiming(-page * width, PAGE_TURN, (hasArrived) => {
+            if (hasArrived) scheduleOnRN(onSwipe, cells[page]);
+          }),
+        );
       });
     },
-    [progress, cells, width],
+    [offset, cells, width, onSwipe],
   );
 
   return (
     <View testID="pager" onLayout={onLayout} style={[styles.fill, { backgroundColor: stage }]}>
       <Carousel
-        key={centre}
-        ref={carousel}
-        progress={progress}
+        scrollOffsetValue={offset}
         data={cells}
-        defaultIndex={cells.indexOf(centre)}
+        defaultIndex={firstPage}
         loop={false}
         renderWindowSize={3}
         itemSize={width}
