@@ -23,6 +23,9 @@ export function chunked<Item>(items: readonly Item[], size: number): Item[][] {
 export const range = (start: number, end: number) =>
   Array.from({ length: end - start }, (_, i) => start + i);
 
+export const prefixesOf = (text: string) =>
+  range(1, text.length + 1).map((length) => text.slice(0, length));
+
 /** Binary search: the first index at which `isBefore` turns false, or `length`. */
 export function partitionPoint(length: number, isBefore: (index: number) => boolean): number {
   let low = 0;

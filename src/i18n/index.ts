@@ -12,7 +12,7 @@ type Leaves<Tree> = {
     : `${Key}.${Leaves<Tree[Key]>}`;
 }[keyof Tree & string];
 
-export type TextKey = Leaves<typeof en>;
+type TextKey = Leaves<typeof en>;
 
 const limits = {
   maxName: MAX_NAME_LENGTH,

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -8,8 +8,9 @@ import { clamp } from '../../domain/geometry';
 import { isLabelled } from '../../domain/labels/steps';
 import type { PhotoKey } from '../../domain/photos/photo';
 import type { Results } from '../../domain/search/results';
+import type { Section } from '../../domain/search/sections';
 import { initialOf } from '../../domain/search/sortKey';
-import { GridLayout } from '../../domain/selection/gridLayout';
+import { COLUMNS, GridLayout } from '../../domain/selection/gridLayout';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useSize } from '../../hooks/useSize';
@@ -20,7 +21,7 @@ import { Scrubber } from './Scrubber';
 import { SectionHeading } from './SectionHeading';
 import { useSlideSelection } from './useSlideSelection';
 
-const SCREENS_WORTH_SCRUBBING = 2;
+const PHOTOS_WORTH_SCRUBBING = 50;
 
 interface Props {
   /** At least one photo. */
@@ -34,6 +35,7 @@ interface Props {
   onScrollStart?(): void;
 }
 
+const sizeOf = ({ size }: Section) => size;
 const rowIndex = (_: GridLayout, index: number) => index;
 const rowCount = (layout: GridLayout) => layout.rowCount;
 
@@ -55,16 +57,14 @@ export function PhotoGrid({
   const list = useRef<VirtualizedList<number>>(null);
   const [{ width, height }, onLayout] = useSize(useSafeAreaFrame());
   const isSelecting = useStore(selection, ({ isActive }) => isActive);
+  const [isScrubbing, setScrubbing] = useState(false);
   const progress = useSharedValue(0);
 
-  const layout = useMemo(
-    () =>
-      new GridLayout(
-        results.sections.map(({ size }) => size),
-        width,
-      ),
-    [results, width],
-  );
+  // A new search paints its first screen before the rest of the grid is sized.
+  const isFirstPaint = useDeferredValue(resetKey) !== resetKey;
+  const wantedCells = isFirstPaint ? COLUMNS * Math.ceil((COLUMNS * height) / width) : Infinity;
+  const sections = useMemo(() => results.sectionsFor(wantedCells), [results, wantedCells]);
+  const layout = useMemo(() => new GridLayout(sections.map(sizeOf), width), [sections, width]);
   const clearHeight = height - bottomInset;
   const maxOffset = Math.max(0, layout.height - clearHeight);
   const scrollTo = useCallback(
@@ -106,7 +106,7 @@ export function PhotoGrid({
   function renderRow({ index }: { index: number }) {
     const row = layout.row(index);
     if (row.cellCount === 0)
-      return <SectionHeading section={results.sections[row.section]} selection={selection} />;
+      return <SectionHeading section={sections[row.section]} selection={selection} />;
     return (
       <View style={[styles.row, { height: row.height }]}>
         {layout.cellsOfRow(index).map(renderCell)}
@@ -116,7 +116,7 @@ export function PhotoGrid({
 
   function labelAt(share: number): string {
     const row = layout.row(layout.rowIndexAt(share < 1 ? share * maxOffset : layout.height));
-    const { heading } = results.sections[row.section];
+    const { heading } = sections[row.section];
     const name = heading.kind === 'named' && catalog.names.of(results.keyAt(row.firstCell));
     return name ? initialOf(name) : describeHeading(heading, dates);
   }
@@ -134,7 +134,8 @@ export function PhotoGrid({
             getItemLayout={rowPlace}
             keyExtractor={String}
             renderItem={renderRow}
-            windowSize={3}
+            // While scrubbing, rows beside the screen would never be seen.
+            windowSize={isScrubbing ? 1 : 3}
             scrollEnabled={!isSliding}
             scrollEventThrottle={16}
             showsVerticalScrollIndicator={false}
@@ -149,11 +150,13 @@ export function PhotoGrid({
           />
         </View>
       </GestureDetector>
-      {maxOffset > SCREENS_WORTH_SCRUBBING * height && (
+      {results.count >= PHOTOS_WORTH_SCRUBBING && (
         <Scrubber
           progress={progress}
           height={clearHeight}
           labelAt={labelAt}
+          isDragging={isScrubbing}
+          setDragging={setScrubbing}
           onScrub={(share) => scrollTo(share * maxOffset)}
         />
       )}

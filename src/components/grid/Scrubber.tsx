@@ -19,13 +19,14 @@ interface Props {
   height: number;
   labelAt(progress: number): string;
   onScrub(progress: number): void;
+  isDragging: boolean;
+  setDragging(isDragging: boolean): void;
 }
 
-export function Scrubber({ progress, height, labelAt, onScrub }: Props) {
+export function Scrubber({ progress, height, labelAt, onScrub, isDragging, setDragging }: Props) {
   const colors = useColors();
   const travel = height - size.touch;
   const grabbed = useSharedValue({ y: 0, progress: 0 });
-  const [isDragging, setDragging] = useState(false);
   const [reached, setReached] = useState(0);
   const position = useAnimatedStyle(() => ({
     transform: [{ translateY: progress.get() * travel }],

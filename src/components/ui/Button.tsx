@@ -11,7 +11,7 @@ const looks = {
   plain: { fill: null, ink: 'accent' },
 } satisfies Record<string, { fill: ColorRole | null; ink: ColorRole }>;
 
-export type ButtonLook = keyof typeof looks;
+type ButtonLook = keyof typeof looks;
 
 interface Props extends TappableProps {
   label: string;

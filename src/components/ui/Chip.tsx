@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-export interface PillProps {
+interface PillProps {
   label: string;
   count?: number;
   icon?: IconName;

@@ -31,7 +31,7 @@ export function addRange(bits: Bitset, start: number, end: number) {
 
 /** These three change and return their first set. */
 export function intersect(bits: Bitset, other: Bitset): Bitset {
-  for (let i = bits.length - 1; i >= 0; i--) bits[i] &= other[i];
+  for (let i = bits.length - 1; i >= 0; i--) if (bits[i] !== 0) bits[i] &= other[i];
   return bits;
 }
 
@@ -41,7 +41,7 @@ export function unite(bits: Bitset, other: Bitset): Bitset {
 }
 
 export function subtract(bits: Bitset, other: Bitset): Bitset {
-  for (let i = bits.length - 1; i >= 0; i--) bits[i] &= ~other[i];
+  for (let i = bits.length - 1; i >= 0; i--) if (bits[i] !== 0) bits[i] &= ~other[i];
   return bits;
 }
 
@@ -52,33 +52,63 @@ for (let i = 1; i < 1 << 16; i++) ONES[i] = ONES[i >> 1] + (i & 1);
 /** A finished set that can count and number its members without listing them. */
 export class RankedSet {
   readonly count: number;
+  /** Where the words that have members are, and how many members come before each. */
+  private readonly filled: Int32Array;
   private readonly before: Int32Array;
+  /** Members are mostly asked for in a row. */
+  private lastFilled = 0;
 
   constructor(readonly bits: Bitset) {
-    const words = bits.length;
-    const before = new Int32Array(words + 1);
+    const filled = new Int32Array(bits.length);
+    const before = new Int32Array(bits.length + 1);
     let count = 0;
-    for (let i = 0; i < words;) {
+    let words = 0;
+    for (let i = 0, end = bits.length; i < end; i++) {
       const word = bits[i];
-      if (word !== 0) count += ONES[word & 0xffff] + ONES[word >>> 16];
-      before[++i] = count;
+      if (word === 0) continue;
+      filled[words] = i;
+      before[++words] = count += ONES[word & 0xffff] + ONES[word >>> 16];
     }
+    this.filled = filled.subarray(0, words);
     this.before = before;
     this.count = count;
   }
 
   /** How many members come before a position. */
   rank(position: number): number {
+    const { filled } = this;
+    const word = partitionPoint(filled.length, (i) => filled[i] < position >> 5);
     const earlier = this.bits[position >> 5] & ~(-1 << position);
-    return this.before[position >> 5] + ONES[earlier & 0xffff] + ONES[earlier >>> 16];
+    return this.before[word] + ONES[earlier & 0xffff] + ONES[earlier >>> 16];
   }
 
   /** The position of the member that has `rank` members before it. */
   select(rank: number): number {
-    const index = partitionPoint(this.bits.length, (i) => this.before[i + 1] <= rank);
-    let word = this.bits[index];
-    for (let skip = rank - this.before[index]; skip > 0; skip--) word &= word - 1;
-    return index * 32 + lowestBit(word);
+    const { before, filled } = this;
+    let at = this.lastFilled;
+    if (rank < before[at] || rank >= before[at + 1]) {
+      at = this.lastFilled = partitionPoint(filled.length, (i) => before[i + 1] <= rank);
+    }
+    let word = this.bits[filled[at]];
+    for (let skip = rank - before[at]; skip > 0; skip--) word &= word - 1;
+    return filled[at] * 32 + lowestBit(word);
+  }
+
+  countWithin(other: Bitset): number {
+    const { bits, filled } = this;
+    let count = 0;
+    for (let i = filled.length - 1; i >= 0; i--) {
+      const word = bits[filled[i]] & other[filled[i]];
+      count += ONES[word & 0xffff] + ONES[word >>> 16];
+    }
+    return count;
+  }
+
+  /** The values at the members' positions, in order. */
+  collect<Value>(values: Value[]): Value[] {
+    const collected: Value[] = [];
+    this.filled.forEach((index) => collectWord(collected, values, index, this.bits[index]));
+    return collected;
   }
 }
 
@@ -89,11 +119,4 @@ export function collectWord<Value>(into: Value[], values: Value[], index: number
   for (let left = word; left !== 0; left &= left - 1) {
     into.push(values[index * 32 + lowestBit(left)]);
   }
-}
-
-/** The values at a set's positions, in order. */
-export function collect<Value>(bits: Bitset, values: Value[]): Value[] {
-  const collected: Value[] = [];
-  bits.forEach((word, index) => collectWord(collected, values, index, word));
-  return collected;
 }

@@ -52,6 +52,18 @@ export class Catalog {
     return this;
   }
 
+  addUnlabelled(photos: Omit<Photo, 'name' | 'tags'>[]) {
+    const columns = noColumns();
+    for (const photo of photos.sort((a, b) => b.takenAt - a.takenAt || b.key - a.key)) {
+      if (this.has(photo.key)) continue;
+      columns.keys.push(photo.key);
+      columns.assetIds.push(photo.assetId);
+      columns.takenAts.push(photo.takenAt);
+      columns.days.push(photo.day);
+    }
+    this.moveTo(this.timeline.with(columns));
+  }
+
   remove(candidates: PhotoKey[]) {
     const keys = candidates.filter((key) => this.has(key));
     if (keys.length === 0) return;
@@ -74,11 +86,9 @@ export class Catalog {
   }
 
   /** The positions of those of the photos that are present. */
-  setOf(keys: PhotoKey[]): Bitset {
-    const bits = emptySet(this.size);
+  private setOf(keys: PhotoKey[]): Bitset {
     const present = keys.filter((key) => this.has(key));
-    this.timeline.addKeys(bits, present);
-    return bits;
+    return this.timeline.addKeys(emptySet(this.size), present);
   }
 
   private moveTo(timeline: Timeline) {

@@ -1,19 +1,20 @@
 import { groupBy, partitionPoint } from '../collections';
 import type { PhotoKey } from '../photos/photo';
 import { sortKeyOf } from '../search/sortKey';
-import { collect, emptySet, type Bitset } from './bitset';
+import { emptySet, RankedSet, type Bitset } from './bitset';
 import type { Timeline } from './timeline';
 import { WordIndex } from './wordIndex';
 
 /** Up to this many new names are slotted into the order one by one; more are cheaper to sort. */
 const FEW_NAMES = 200;
 
-/** The names of the photos in a timeline. */
+/** The names of the photos in a timeline. The sets and lists that it hands out never change. */
 export class NameIndex {
   readonly words = new WordIndex<PhotoKey>();
   private readonly names = new Map<PhotoKey, string>();
   private namedCache: Bitset | null = null;
   private orderCache: PhotoKey[] | null = null;
+  private placesCache: { order: PhotoKey[]; places: Int32Array } | null = null;
 
   constructor(private timeline: Timeline) {}
 
@@ -39,7 +40,7 @@ export class NameIndex {
     if (named.length === 0) return;
 
     this.words.settle();
-    if (this.namedCache) this.timeline.addKeys(this.namedCache, named);
+    this.namedCache &&= this.timeline.addKeys(this.namedCache.slice(), named);
     this.orderCache &&= named.length > FEW_NAMES ? null : this.slotInto(this.orderCache, named);
   }
 
@@ -57,21 +58,29 @@ export class NameIndex {
   }
 
   named(): Bitset {
-    if (!this.namedCache) {
-      this.namedCache = emptySet(this.timeline.size);
-      this.timeline.addKeys(this.namedCache, [...this.names.keys()]);
-    }
-    return this.namedCache;
+    const { timeline } = this;
+    return (this.namedCache ??= timeline.addKeys(emptySet(timeline.size), [...this.names.keys()]));
   }
 
-  /** Named photos from A to Z, and newest first under one name. The array is never changed. */
+  /** Named photos from A to Z, and newest first under one name. */
   order(): PhotoKey[] {
     if (!this.orderCache) {
-      const newestFirst = collect(this.named(), this.timeline.columns.keys);
+      const newestFirst = new RankedSet(this.named()).collect(this.timeline.columns.keys);
       const groups = groupBy(newestFirst, (key) => this.sortKey(key));
       this.orderCache = [...groups.keys()].sort().flatMap((sortKey) => groups.get(sortKey) ?? []);
     }
     return this.orderCache;
+  }
+
+  /** Each named photo's place in `order`, by key. */
+  places(): Int32Array {
+    const order = this.order();
+    if (this.placesCache?.order !== order) {
+      const places = new Int32Array(this.timeline.positions.length);
+      for (let i = order.length - 1; i >= 0; i--) places[order[i]] = i;
+      this.placesCache = { order, places };
+    }
+    return this.placesCache.places;
   }
 
   private sortKey(key: PhotoKey): string {

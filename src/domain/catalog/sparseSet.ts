@@ -2,10 +2,12 @@ import { collectWord, ONES, type Bitset } from './bitset';
 
 /** A bitset without its empty words. Photos are tagged in bursts, so a tag needs few. */
 export class SparseSet {
+  readonly count: number;
   private readonly indexes: number[] = [];
   private readonly words: number[] = [];
 
   constructor(sortedPositions: Int32Array) {
+    this.count = sortedPositions.length;
     const { indexes, words } = this;
     let last = -1;
     for (let i = 0, size = sortedPositions.length; i < size; i++) {
@@ -35,9 +37,11 @@ export class SparseSet {
 
   collectWithin<Value>(bits: Bitset, values: Value[]): Value[] {
     const collected: Value[] = [];
-    this.indexes.forEach((index, i) =>
-      collectWord(collected, values, index, this.words[i] & bits[index]),
-    );
+    const { indexes, words } = this;
+    for (let i = 0, end = indexes.length; i < end; i++) {
+      const word = bits[indexes[i]];
+      if (word !== 0) collectWord(collected, values, indexes[i], word & words[i]);
+    }
     return collected;
   }
 }

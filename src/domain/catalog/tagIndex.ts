@@ -3,7 +3,7 @@ import { lowerOf } from '../labels/text';
 import type { PhotoKey, Tag } from '../photos/photo';
 import { sortedByLabel } from '../search/sortKey';
 import { emptySet, type Bitset } from './bitset';
-import { SparseSet } from './sparseSet';
+import type { SparseSet } from './sparseSet';
 import type { Timeline } from './timeline';
 import { WordIndex } from './wordIndex';
 
@@ -26,8 +26,8 @@ export class TagIndex {
   private readonly byNumber: Album[] = [];
   /** Five album numbers for each photo key, which costs far less than an array for each photo. */
   private places = new Int32Array();
-  private readonly positionsCache = new Map<Album, SparseSet>();
   private sortedCache: Album[] | null = null;
+  private groupsCache: { tag: Tag; number: number; positions: SparseSet }[] | null = null;
   private taggedCache: Bitset | null = null;
 
   constructor(private timeline: Timeline) {}
@@ -37,7 +37,7 @@ export class TagIndex {
     const places = new Int32Array(timeline.positions.length * MAX_TAGS_PER_PHOTO);
     places.set(this.places.subarray(0, places.length));
     this.places = places;
-    this.positionsCache.clear();
+    this.groupsCache = null;
     this.taggedCache = null;
   }
 
@@ -64,13 +64,28 @@ export class TagIndex {
   }
 
   positionsOf(album: Album): SparseSet {
-    let set = this.positionsCache.get(album);
-    if (!set) {
-      const { positions } = this.timeline;
-      set = new SparseSet(new Int32Array(album.keys).map((key) => positions[key]).sort());
-      this.positionsCache.set(album, set);
+    return this.timeline.packed(album.keys);
+  }
+
+  /** Every album as it is now, from A to Z. Later changes do not reach the list. */
+  groups() {
+    return (this.groupsCache ??= this.albums().map((album) => ({
+      tag: album.tag,
+      number: album.number,
+      positions: this.positionsOf(album),
+    })));
+  }
+
+  /** How many of the photos each album holds, by its number. */
+  countsAmong(keys: PhotoKey[]): Int32Array {
+    const { places } = this;
+    const counts = new Int32Array(this.byNumber.length + 1);
+    for (let i = keys.length - 1; i >= 0; i--) {
+      const first = keys[i] * MAX_TAGS_PER_PHOTO;
+      for (let place = first + MAX_TAGS_PER_PHOTO - 1; place >= first; place--)
+        counts[places[place]]++;
     }
-    return set;
+    return counts;
   }
 
   tagged(): Bitset {
@@ -95,7 +110,7 @@ export class TagIndex {
     this.byLabel.set(lowerOf(tag.label), album);
     this.words.add(tag.label, album);
     this.words.settle();
-    this.sortedCache = null;
+    this.groupsCache = this.sortedCache = null;
     return album;
   }
 
@@ -106,7 +121,7 @@ export class TagIndex {
     this.byId.delete(id);
     this.byLabel.delete(lowerOf(album.tag.label));
     this.words.remove([album.tag.label], new Set([album]));
-    this.sortedCache = null;
+    this.groupsCache = this.sortedCache = null;
   }
 
   /** The photos must be in the timeline, lack the tag, and have room for it. */
@@ -118,8 +133,8 @@ export class TagIndex {
       places[place] = album.number;
     }
     album.keys = album.keys.concat(keys);
-    this.positionsCache.delete(album);
-    if (this.taggedCache) this.timeline.addKeys(this.taggedCache, keys);
+    this.groupsCache = null;
+    this.taggedCache &&= this.timeline.addKeys(this.taggedCache.slice(), keys);
   }
 
   detach(album: Album, keys: ReadonlySet<PhotoKey>) {
@@ -128,7 +143,6 @@ export class TagIndex {
       this.places[this.places.indexOf(album.number, key * MAX_TAGS_PER_PHOTO)] = 0;
       return false;
     });
-    this.positionsCache.delete(album);
-    this.taggedCache = null;
+    this.groupsCache = this.taggedCache = null;
   }
 }

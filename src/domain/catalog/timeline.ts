@@ -3,6 +3,9 @@ import { dateOf, monthOf, yearOf, type Day } from '../dates/day';
 import type { PhotoKey } from '../photos/photo';
 import { WHOLE_MONTH, type DayMask } from '../search/dayMasks';
 import { addRange, type Bitset } from './bitset';
+import { SparseSet } from './sparseSet';
+
+const WORTH_PACKING = 500;
 
 /** Photos column by column: newest first, and the higher key first within one instant. */
 export interface PhotoColumns {
@@ -46,6 +49,7 @@ export class Timeline {
   readonly months: MonthRun[];
   /** Each photo's position by key, and -1 for keys in between. */
   readonly positions: Int32Array;
+  private readonly packedLists = new WeakMap<PhotoKey[], SparseSet>();
 
   constructor(readonly columns: PhotoColumns) {
     const { keys } = columns;
@@ -64,12 +68,29 @@ export class Timeline {
     return this.positions[key] ?? -1;
   }
 
-  addKeys(bits: Bitset, keys: PhotoKey[]) {
+  addKeys(bits: Bitset, keys: PhotoKey[]): Bitset {
     const { positions } = this;
     for (let i = keys.length - 1; i >= 0; i--) {
       const position = positions[keys[i]];
       bits[position >> 5] |= 1 << position;
     }
+    return bits;
+  }
+
+  /** The positions of a list of photos, kept for as long as the list is. Lists may only grow. */
+  packed(keys: PhotoKey[]): SparseSet {
+    let set = this.packedLists.get(keys);
+    if (set?.count !== keys.length) {
+      set = new SparseSet(new Int32Array(keys).map((key) => this.positions[key]).sort());
+      this.packedLists.set(keys, set);
+    }
+    return set;
+  }
+
+  /** Like `addKeys`, for a list that will be asked for again. */
+  addList(bits: Bitset, keys: PhotoKey[]) {
+    if (keys.length < WORTH_PACKING) this.addKeys(bits, keys);
+    else this.packed(keys).addTo(bits);
   }
 
   addDays(bits: Bitset, mask: DayMask) {
@@ -77,7 +98,10 @@ export class Timeline {
       const dates = mask(run.year, run.month);
       if (dates === WHOLE_MONTH) addRange(bits, run.start, run.end);
       else if (dates !== 0) {
-        for (const day of run.days) if (dates & day.bit) addRange(bits, day.start, day.end);
+        for (let i = run.days.length - 1; i >= 0; i--) {
+          const day = run.days[i];
+          if (dates & day.bit) addRange(bits, day.start, day.end);
+        }
       }
     }
   }

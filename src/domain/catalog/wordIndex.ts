@@ -2,7 +2,7 @@ import { partitionPoint, pushTo } from '../collections';
 import { lowerOf } from '../labels/text';
 import { spellingsOf } from '../search/spellings';
 
-export interface Word<Owner> {
+interface Word<Owner> {
   text: string;
   owners: Owner[];
 }

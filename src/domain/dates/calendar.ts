@@ -1,4 +1,4 @@
-import { range } from '../collections';
+import { prefixesOf, pushTo, range } from '../collections';
 import { fold, trimPunctuation } from '../search/fold';
 import { ENGLISH_MONTHS } from './dateTokens';
 
@@ -7,6 +7,7 @@ export interface Calendar {
   monthFirst: boolean;
   /** For each month from January, its folded names in English and in the phone's language. */
   monthNames: string[][];
+  monthsByPrefix: Map<string, number[]>;
   /** Words that only join the parts of a date, such as "of" and "de". */
   fillers: Set<string>;
 }
@@ -30,16 +31,20 @@ export function calendarFor(locale: string): Calendar {
   for (const word of wordsByMonth.flat().filter(inSeveralMonths)) fillers.add(word);
 
   const sample = formatOf({ month: 'numeric', day: 'numeric' }).format(new Date(2001, 10, 22));
+  const monthNames = wordsByMonth.map((words, month) => [
+    ...new Set([ENGLISH_MONTHS[month], ...words.filter((word) => !fillers.has(word))]),
+  ]);
+  const monthsByPrefix = new Map<string, number[]>();
+  monthNames.forEach((names, i) => {
+    for (const prefix of new Set(names.flatMap(prefixesOf))) pushTo(monthsByPrefix, prefix, i + 1);
+  });
   return {
     monthFirst: sample.indexOf('11') < sample.indexOf('22'),
-    monthNames: wordsByMonth.map((words, month) => [
-      ...new Set([ENGLISH_MONTHS[month], ...words.filter((word) => !fillers.has(word))]),
-    ]),
+    monthNames,
+    monthsByPrefix,
     fillers,
   };
 }
 
-const MONTHS = range(1, 13);
-
-export const monthsStartingWith = (prefix: string, { monthNames }: Calendar) =>
-  MONTHS.filter((month) => monthNames[month - 1].some((name) => name.startsWith(prefix)));
+export const monthsStartingWith = (prefix: string, calendar: Calendar) =>
+  calendar.monthsByPrefix.get(prefix) ?? [];

@@ -17,7 +17,7 @@ export const PERIODS = [
   'last year',
 ] as const;
 
-export type Period = (typeof PERIODS)[number];
+type Period = (typeof PERIODS)[number];
 
 export const wholeYear = (year: number): DayRange => ({
   from: dayFrom(year, 1, 1),

@@ -1,11 +1,21 @@
 import type { DateFilter } from '../search/query';
+import { monthsStartingWith, type Calendar } from './calendar';
 import { readDateParts, type DateContext, type DateParts } from './dateParts';
 import { dayFrom, daysInMonth } from './day';
 import { PERIODS, wholeMonth, wholeYear, type DayRange } from './periods';
 
 /** Stands in for "any year". It is a leap year, so that 29 February exists. */
 export const ANY_YEAR = 2000;
-const RANGE_SEPARATOR = / (?:to|until|through) | ?(?:-|\.\.+) ?/g;
+const RANGE_WORDS = ['to', 'until', 'through'];
+const RANGE_SEPARATOR = new RegExp(` (?:${RANGE_WORDS.join('|')}) | ?(?:-|\\.\\.+) ?`, 'g');
+const DATE_WORDS = new Set([...RANGE_WORDS, ...PERIODS.flatMap((period) => period.split(' '))]);
+
+/** A quick way to rule out most words before trying to read them. */
+export const couldBeInDate = (word: string, calendar: Calendar) =>
+  /[^a-z]/.test(word) ||
+  DATE_WORDS.has(word) ||
+  calendar.fillers.has(word) ||
+  monthsStartingWith(word, calendar).length > 0;
 
 function daysOf({ year, month, date }: DateParts): DayRange | null {
   if (year !== undefined && (year < 1800 || year > 2199)) return null;

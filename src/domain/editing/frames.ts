@@ -2,10 +2,10 @@ import { range } from '../collections';
 import type { Rect, Size } from '../geometry';
 import type { Frame } from './edit';
 
-export type FramePaint = 'white' | 'black' | 'cream' | 'gold' | 'coral';
+type FramePaint = 'white' | 'black' | 'cream' | 'gold' | 'coral';
 
 /** An svg path, filled by the even-odd rule. */
-export interface FrameLayer {
+interface FrameLayer {
   path: string;
   paint: FramePaint;
 }

@@ -11,13 +11,10 @@ export interface TaggingOutcome {
 
 /** The tags that any of the photos have, the most common first. */
 export function tagsAmong(catalog: Catalog, keys: PhotoKey[]): { tag: Tag; count: number }[] {
-  const photos = catalog.setOf(keys);
+  const counts = catalog.tags.countsAmong(keys);
   return catalog.tags
     .albums()
-    .map((album) => ({
-      tag: album.tag,
-      count: catalog.tags.positionsOf(album).countWithin(photos),
-    }))
+    .map(({ tag, number }) => ({ tag, count: counts[number] }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);
 }

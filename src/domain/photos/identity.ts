@@ -26,7 +26,7 @@ export const sameFingerprint = (a: Fingerprint, b: Fingerprint) =>
   a.height === b.height;
 
 /** Something that photos can have in common; null when there is too little to tell. */
-export type Trait = (photo: Fingerprint) => string | number | null;
+type Trait = (photo: Fingerprint) => string | number | null;
 
 export const stemOf: Trait = ({ filename }) =>
   filename && lowerOf(tidyText(filename)).replace(/\.[^.]*$/, '');

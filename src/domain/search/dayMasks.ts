@@ -1,4 +1,4 @@
-import { range } from '../collections';
+import { prefixesOf, range } from '../collections';
 import { monthsStartingWith, type Calendar } from '../dates/calendar';
 import { ORDINAL } from '../dates/dateParts';
 import { monthTokens, twoDigits } from '../dates/dateTokens';
@@ -16,11 +16,8 @@ const DATES = range(1, 32);
 function bitsByPrefix(numbers: number[], spell: (value: number) => string[]) {
   const bits = new Map<string, number>();
   for (const value of numbers) {
-    for (const spelling of spell(value)) {
-      for (let length = 1; length <= spelling.length; length++) {
-        const prefix = spelling.slice(0, length);
-        bits.set(prefix, (bits.get(prefix) ?? 0) | (1 << (value - 1)));
-      }
+    for (const prefix of spell(value).flatMap(prefixesOf)) {
+      bits.set(prefix, (bits.get(prefix) ?? 0) | (1 << (value - 1)));
     }
   }
   return bits;
@@ -35,12 +32,18 @@ export function daysByToken(token: string): DayMask | null {
   const months = monthBits.get(token) ?? 0;
   if (!/^\d[\d-]*$/.test(token)) return months ? inMonths(months) : null;
 
+  if (token.includes('-')) return byIsoPrefix(token);
+
   const dates = dateBits.get(token) ?? 0;
+  return (year, month) =>
+    (months >> (month - 1)) & 1 || `${year}`.startsWith(token) ? WHOLE_MONTH : dates;
+}
+
+function byIsoPrefix(prefix: string): DayMask {
   return (year, month) => {
     const isoMonth = `${year}-${twoDigits(month)}-`;
-    if ((months >> (month - 1)) & 1 || isoMonth.startsWith(token)) return WHOLE_MONTH;
-    if (token.startsWith(isoMonth)) return isoDateBits.get(token.slice(isoMonth.length)) ?? 0;
-    return dates;
+    if (isoMonth.startsWith(prefix)) return WHOLE_MONTH;
+    return prefix.startsWith(isoMonth) ? (isoDateBits.get(prefix.slice(isoMonth.length)) ?? 0) : 0;
   };
 }
 

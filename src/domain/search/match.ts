@@ -7,15 +7,23 @@ import type { Filter, Lack, Query } from './query';
 import { piecesOf } from './spellings';
 import { findDatePhrase, tokensOf, type SearchContext } from './tokens';
 
+const MOST_REMEMBERED = 100;
+const FIRST_LETTER = /^[a-z\d]$/;
+
+interface Term {
+  id: string;
+  find(): Bitset;
+}
+
 /** The token as typed, which is the plain prefix rule, and as bare folded letters. */
-function prefixesOf(token: string): string[] {
+function formsOf(token: string): string[] {
   const letters = piecesOf(token).join('');
   return letters && letters !== token ? [token, letters] : [token];
 }
 
 function albumsByToken(catalog: Catalog, token: string): Set<Album> {
   const albums = new Set<Album>();
-  for (const prefix of prefixesOf(token)) {
+  for (const prefix of formsOf(token)) {
     catalog.tags.words.forEachStartingWith(prefix, ({ owners }) => {
       for (const album of owners) albums.add(album);
     });
@@ -31,24 +39,35 @@ export function albumsByTokens(catalog: Catalog, tokens: string[]): Album[] {
 
 /** Turns the parts of a query into sets of timeline positions. Each set it returns is new. */
 export class Matcher {
+  /**
+   * Earlier words stay the same while the next is typed, and first letters, which cost the most,
+   * come again and again. So a matcher must be replaced whenever its catalog changes.
+   */
+  private readonly remembered = new Map<string, Bitset>();
+
   constructor(
     readonly catalog: Catalog,
     readonly context: SearchContext,
   ) {}
 
   query({ text, filters }: Query): Bitset {
-    return this.all([this.tokens(tokensOf(text)), ...filters.map((filter) => this.filter(filter))]);
+    return filters
+      .map((filter) => this.filter(filter))
+      .reduce(intersect, this.tokens(tokensOf(text)));
   }
 
   tokens(tokens: string[]): Bitset {
     const date = findDatePhrase(tokens, this.context);
-    if (!date) return this.everyToken(tokens);
-    const found = this.addDays(
-      this.everyToken(date.phrase),
-      daysByFilter(date.filter, this.context.today),
-    );
-    const rest = date.rest.filter(hasLetters);
-    return rest.length > 0 ? intersect(found, this.everyToken(rest)) : found;
+    // Stray punctuation between words is passed over; on its own it is searched for.
+    const worded = (date?.rest ?? tokens).filter(hasLetters);
+    const terms = (date || worded.length > 0 ? worded : tokens).map((token) => this.termOf(token));
+    if (!date) return this.all(terms).slice();
+
+    const find = () => {
+      const asWords = this.all(date.phrase.map((token) => this.termOf(token))).slice();
+      return this.addDays(asWords, daysByFilter(date.filter, this.context.today));
+    };
+    return this.all([{ id: `${date.phrase.join(' ')}\n`, find }, ...terms]).slice();
   }
 
   filter(filter: Filter): Bitset {
@@ -67,28 +86,41 @@ export class Matcher {
     return lack === 'unnamed' ? this.catalog.names.named() : this.catalog.tags.tagged();
   }
 
-  private all(sets: Bitset[]): Bitset {
-    return sets.length > 0 ? sets.reduce(intersect) : fullSet(this.catalog.size);
+  private termOf(token: string): Term {
+    return { id: token, find: () => this.token(token) };
   }
 
-  /** Stray punctuation between words is passed over; on its own it is searched for. */
-  private everyToken(tokens: string[]): Bitset {
-    const worded = tokens.filter(hasLetters);
-    const distinct = new Set(worded.length > 0 ? worded : tokens);
-    return this.all([...distinct].map((token) => this.token(token)));
+  /** The photos that match every term. The set is remembered, and must not be changed. */
+  private all(terms: Term[]): Bitset {
+    const { remembered } = this;
+    if (remembered.size > MOST_REMEMBERED) {
+      for (const id of remembered.keys()) if (!FIRST_LETTER.test(id)) remembered.delete(id);
+    }
+
+    const both = (earlier: Term, next: Term): Term => ({
+      id: `${earlier.id}\t${next.id}`,
+      find: () => intersect(this.recall(earlier).slice(), this.recall(next)),
+    });
+    return terms.length > 0 ? this.recall(terms.reduce(both)) : fullSet(this.catalog.size);
+  }
+
+  private recall({ id, find }: Term): Bitset {
+    const found = this.remembered.get(id) ?? find();
+    this.remembered.set(id, found);
+    return found;
   }
 
   private token(token: string): Bitset {
     const bits = this.addDays(this.labels(token), daysByToken(token));
 
-    const word = trimPunctuation(fold(token));
+    const pieces = piecesOf(token);
+    const word = pieces[0] === token ? token : trimPunctuation(fold(token));
     if (word !== token) this.addDays(bits, daysByToken(word));
     if (word) this.addDays(bits, daysByLocalWord(word, this.context.calendar));
 
     // "new-york" finds "New York". Single letters would find too much.
-    const pieces = piecesOf(token);
     if (pieces.length > 1 && pieces.slice(0, -1).every((piece) => /\D./.test(piece))) {
-      unite(bits, this.all(pieces.map((piece) => this.labels(piece))));
+      unite(bits, pieces.map((piece) => this.labels(piece)).reduce(intersect));
     }
     return bits;
   }
@@ -96,8 +128,8 @@ export class Matcher {
   private labels(token: string): Bitset {
     const { timeline, names, tags } = this.catalog;
     const bits = emptySet(timeline.size);
-    for (const prefix of prefixesOf(token)) {
-      names.words.forEachStartingWith(prefix, ({ owners }) => timeline.addKeys(bits, owners));
+    for (const prefix of formsOf(token)) {
+      names.words.forEachStartingWith(prefix, ({ owners }) => timeline.addList(bits, owners));
     }
     for (const album of albumsByToken(this.catalog, token)) tags.positionsOf(album).addTo(bits);
     return bits;

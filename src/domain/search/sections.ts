@@ -1,5 +1,7 @@
-import { RankedSet, subtract } from '../catalog/bitset';
+import { has, RankedSet, subtract, type Bitset } from '../catalog/bitset';
 import type { Catalog } from '../catalog/catalog';
+import type { Timeline } from '../catalog/timeline';
+import { partitionPoint } from '../collections';
 import { dayFrom, type Day } from '../dates/day';
 import type { PhotoKey, Tag } from '../photos/photo';
 import type { SortOrder } from './query';
@@ -16,77 +18,118 @@ export interface Section {
   keyAt(offset: number): PhotoKey;
 }
 
-function monthSections({ timeline }: Catalog, found: RankedSet): Section[] {
-  const { keys } = timeline.columns;
-  const sections: Section[] = [];
-  let next = 0;
-  for (const { year, month, end } of timeline.months) {
-    const first = next;
-    next = found.rank(end);
-    if (next === first) continue;
-    sections.push({
-      heading: { kind: 'month', firstDay: dayFrom(year, month, 1) },
-      size: next - first,
-      keyAt: (offset) => keys[found.select(first + offset)],
-    });
-  }
-  return sections;
-}
+type Photos = Omit<Section, 'heading'>;
 
-const reversed = ({ heading, size, keyAt }: Section): Section => ({
-  heading,
-  size,
-  keyAt: (offset) => keyAt(size - 1 - offset),
+/** Up to this many photos, going from each to its place beats searching every place for them. */
+const FEW_PHOTOS = 400;
+
+const listed = (keys: PhotoKey[]): Photos => ({
+  size: keys.length,
+  keyAt: (offset) => keys[offset],
 });
 
-function lastSection(catalog: Catalog, found: RankedSet, kind: 'unnamed' | 'untagged'): Section {
-  const labelled = kind === 'unnamed' ? catalog.names.named() : catalog.tags.tagged();
-  const rest = new RankedSet(subtract(found.bits.slice(), labelled));
-  const { keys } = catalog.timeline.columns;
-  return { heading: { kind }, size: rest.count, keyAt: (offset) => keys[rest.select(offset)] };
+function* byDate(
+  { months, columns }: Timeline,
+  found: RankedSet,
+  oldestFirst: boolean,
+): Generator<Section> {
+  for (let done = 0; done < found.count;) {
+    const position = found.select(oldestFirst ? found.count - 1 - done : done);
+    const { year, month, start, end } =
+      months[partitionPoint(months.length, (i) => months[i].end <= position)];
+    const first = oldestFirst ? found.rank(start) : done;
+    const last = oldestFirst ? found.count - 1 - done : found.rank(end) - 1;
+    done += last - first + 1;
+    yield {
+      heading: { kind: 'month', firstDay: dayFrom(year, month, 1) },
+      size: last - first + 1,
+      keyAt: (offset) => columns.keys[found.select(oldestFirst ? last - offset : first + offset)],
+    };
+  }
 }
 
-function nameSections(catalog: Catalog, found: RankedSet): Section[] {
-  const unnamed = lastSection(catalog, found, 'unnamed');
-  const order = catalog.names.order();
-  const { positions } = catalog.timeline;
-  const { bits } = found;
-  const listed: PhotoKey[] = [];
-  let next = 0;
+function unlabelled(
+  { columns: { keys }, positions }: Timeline,
+  found: RankedSet,
+  labelled: Bitset,
+): Photos {
+  if (found.count <= FEW_PHOTOS)
+    return listed(found.collect(keys).filter((key) => !has(labelled, positions[key])));
+  const rest = new RankedSet(subtract(found.bits.slice(), labelled));
+  return { size: rest.count, keyAt: (offset) => keys[rest.select(offset)] };
+}
+
+function fewNamed({ names, timeline }: Catalog, found: RankedSet): Photos {
+  const [order, places, named] = [names.order(), names.places(), names.named()];
+  const keys = found
+    .collect(timeline.columns.keys)
+    .filter((key) => has(named, timeline.positions[key]));
+  const sorted = new Int32Array(keys).map((key) => places[key]).sort();
+  return { size: keys.length, keyAt: (offset) => order[sorted[offset]] };
+}
+
+function manyNamed({ names, timeline }: Catalog, found: RankedSet): Photos {
+  const everyNamed = names.order();
+  const keys: PhotoKey[] = [];
+  let searched = 0;
 
   function keyAt(offset: number): PhotoKey {
-    while (listed.length <= offset && next < order.length) {
-      const key = order[next++];
-      const position = positions[key];
-      if (bits[position >> 5] & (1 << position)) listed.push(key);
+    const [order, { bits }, { positions }] = [everyNamed, found, timeline];
+    let next = searched;
+    for (
+      let missing = offset + 1 - keys.length, end = order.length;
+      missing > 0 && next < end;
+      next++
+    ) {
+      const position = positions[order[next]];
+      if (bits[position >> 5] & (1 << position)) missing = offset + 1 - keys.push(order[next]);
     }
-    return listed[offset];
+    searched = next;
+    return keys[offset];
   }
 
-  return [{ heading: { kind: 'named' }, size: found.count - unnamed.size, keyAt }, unnamed];
+  return { size: found.countWithin(names.named()), keyAt };
 }
 
-function tagSections(catalog: Catalog, found: RankedSet): Section[] {
-  const { tags, timeline } = catalog;
-  const groups = tags.albums().map((album): Section => {
-    const positions = tags.positionsOf(album);
-    let listed: PhotoKey[] | undefined;
-    return {
-      heading: { kind: 'tag', tag: album.tag },
-      size: positions.countWithin(found.bits),
-      keyAt: (offset) =>
-        (listed ??= positions.collectWithin(found.bits, timeline.columns.keys))[offset],
-    };
-  });
-  return [...groups, lastSection(catalog, found, 'untagged')];
+function byName(catalog: Catalog, found: RankedSet): Generator<Section> {
+  const { timeline } = catalog;
+  const hasName = catalog.names.named();
+  const named = (found.count > FEW_PHOTOS ? manyNamed : fewNamed)(catalog, found);
+
+  function* sections(): Generator<Section> {
+    if (named.size > 0) yield { heading: { kind: 'named' }, ...named };
+    if (named.size < found.count)
+      yield { heading: { kind: 'unnamed' }, ...unlabelled(timeline, found, hasName) };
+  }
+  return sections();
 }
 
-const arrangements: Record<SortOrder, (catalog: Catalog, found: RankedSet) => Section[]> = {
-  date_desc: monthSections,
-  date_asc: (catalog, found) => monthSections(catalog, found).map(reversed).reverse(),
-  name: nameSections,
-  tag: tagSections,
-};
+function byTag({ tags, timeline }: Catalog, found: RankedSet): Generator<Section> {
+  const { keys } = timeline.columns;
+  const groups = tags.groups();
+  const hasTag = tags.tagged();
+  const counts = found.count > FEW_PHOTOS ? null : tags.countsAmong(found.collect(keys));
 
-export const sectionsOf = (catalog: Catalog, found: RankedSet, sort: SortOrder) =>
-  found.count === 0 ? [] : arrangements[sort](catalog, found).filter(({ size }) => size > 0);
+  function* sections(): Generator<Section> {
+    for (const { tag, number, positions } of counts
+      ? groups.filter((group) => counts[group.number])
+      : groups) {
+      const size = counts?.[number] ?? positions.countWithin(found.bits);
+      let members: PhotoKey[] | undefined;
+      const keyAt = (offset: number) =>
+        (members ??= positions.collectWithin(found.bits, keys))[offset];
+      if (size > 0) yield { heading: { kind: 'tag', tag }, size, keyAt };
+    }
+    const rest = unlabelled(timeline, found, hasTag);
+    if (rest.size > 0) yield { heading: { kind: 'untagged' }, ...rest };
+  }
+  return sections();
+}
+
+/** Sections are worked out one by one as they are needed, from the catalog as it is now. */
+export function arrange(catalog: Catalog, found: RankedSet, sort: SortOrder): Generator<Section> {
+  if (sort === 'name') return byName(catalog, found);
+  return sort === 'tag'
+    ? byTag(catalog, found)
+    : byDate(catalog.timeline, found, sort === 'date_asc');
+}

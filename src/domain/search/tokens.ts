@@ -1,6 +1,6 @@
 import type { Calendar } from '../dates/calendar';
 import { yearOf, type Day } from '../dates/day';
-import { readDates } from '../dates/readDates';
+import { couldBeInDate, readDates } from '../dates/readDates';
 import { lowerOf, tidyText } from '../labels/text';
 import { fold } from './fold';
 import type { DateFilter } from './query';
@@ -15,7 +15,7 @@ export function tokensOf(text: string): string[] {
   return lower ? lower.split(' ') : [];
 }
 
-export interface DatePhrase {
+interface DatePhrase {
   filter: DateFilter;
   /** The tokens that spell the date, and those around it. */
   phrase: string[];
@@ -30,8 +30,15 @@ export function findDatePhrase(tokens: string[], context: SearchContext): DatePh
   const folded = tokens.map((token) => fold(token).replace(/["()]/g, ''));
   const dateContext = { calendar: context.calendar, thisYear: yearOf(context.today) };
 
-  for (let length = Math.min(tokens.length, LONGEST_PHRASE); length > 0; length--) {
+  const mayBelong = folded.map((word) => couldBeInDate(word, context.calendar));
+
+  for (
+    let length = Math.min(mayBelong.filter(Boolean).length, LONGEST_PHRASE);
+    length > 0;
+    length--
+  ) {
     for (let start = 0, end = length; end <= tokens.length; start++, end++) {
+      if (mayBelong.slice(start, end).includes(false)) continue;
       // The "in" of "2019 in" is more likely the start of "invoice".
       if (context.calendar.fillers.has(folded[end - 1])) continue;
       const filter = readDates(folded.slice(start, end).join(' '), dateContext);

@@ -5,7 +5,7 @@ export const COLUMNS = 4;
 export const HEADING_HEIGHT = 44;
 
 /** A heading has no cells. */
-export interface GridRow {
+interface GridRow {
   section: number;
   top: number;
   height: number;

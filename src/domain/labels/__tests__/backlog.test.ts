@@ -1,5 +1,5 @@
 import { matcherOf } from '../../../../test/support/catalogOf';
-import { collect } from '../../catalog/bitset';
+import { RankedSet } from '../../catalog/bitset';
 import { HOUR } from '../../dates/durations';
 import { untaggedEventBefore } from '../events';
 import { tagIdeas } from '../tagIdeas';
@@ -22,7 +22,7 @@ test('events are runs of untagged photos between long pauses, newest first', () 
     event;
     event = untaggedEventBefore(catalog, event.startedAt)
   ) {
-    events.push(collect(event.photos, catalog.timeline.columns.assetIds));
+    events.push(new RankedSet(event.photos).collect(catalog.timeline.columns.assetIds));
   }
   expect(events).toEqual([
     ['h48', 'h40'],
