@@ -12,9 +12,9 @@ import type { LabelledAsset } from '../protocol';
 export async function storeLabelled(db: Database, device: Device, assets: LabelledAsset[]) {
   const writer = createLabelWriter({ db, device, clock: systemClock, library: createLibrary(db) });
   await writer.commit(async (tx) => {
-    const keys = await insertAssets(tx, assets, Date.now());
+    const photos = await insertAssets(tx, assets, Date.now());
     const labels = assets.map(({ name, tags }, i) => ({
-      key: keys[i],
+      key: photos[i].key,
       name: parseName(name ?? ''),
       tags: tags.map(parseTag),
     }));

@@ -1,4 +1,4 @@
-export interface DriveFile {
+interface DriveFile {
   id: string;
   name: string;
   mimeType: string;

@@ -3,7 +3,6 @@ import type { Reader, Transaction } from './database';
 
 interface LibraryState {
   lastKey: PhotoKey;
-  scanDigest: string | null;
   labelRevision: number;
   copiedRevision: number;
 }
@@ -16,14 +15,11 @@ export async function selectLibraryState(sql: Reader): Promise<LibraryState> {
 /** The first of `count` keys that no photo has had. */
 export async function reserveKeys(tx: Transaction, count: number): Promise<PhotoKey> {
   const [{ lastKey }] = await tx.all<{ lastKey: PhotoKey }>(
-    'UPDATE LibraryState SET lastKey = lastKey + ?, scanDigest = NULL RETURNING lastKey',
+    'UPDATE LibraryState SET lastKey = lastKey + ? RETURNING lastKey',
     [count],
   );
   return lastKey - count + 1;
 }
-
-export const updateScanDigest = (tx: Transaction, digest: string | null) =>
-  tx.run('UPDATE LibraryState SET scanDigest = ?', [digest]);
 
 export const advanceLabelRevision = (tx: Transaction) =>
   tx.run('UPDATE LibraryState SET labelRevision = labelRevision + 1');

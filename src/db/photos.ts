@@ -1,5 +1,5 @@
 import { dateTokens } from '../domain/dates/dateTokens';
-import type { KnownPhoto } from '../domain/photos/identity';
+import type { Identity, KnownPhoto } from '../domain/photos/identity';
 import type { PhotoKey } from '../domain/photos/photo';
 import type { KeyedPhoto } from '../domain/photos/reconcile';
 import type { Reader, SqlValue, Transaction } from './database';
@@ -62,11 +62,40 @@ async function selectPhotos(sql: Reader, state: string, source: string, params?:
 export const selectPresentPhotos = (sql: Reader, keys: PhotoKey[]) =>
   selectPhotos(sql, `'present'`, `PhotoMeta WHERE photoKey IN ${LIST}`, [JSON.stringify(keys)]);
 
+export const selectOtherPhotos = (sql: Reader, keys: (PhotoKey | null)[]) =>
+  selectPhotos(sql, `'present'`, `PhotoMeta WHERE (photoKey IN ${LIST}) IS NOT TRUE`, [
+    JSON.stringify(keys),
+  ]);
+
+export const selectWaitingPhotos = (sql: Reader) =>
+  selectPhotos(sql, `iif(imported, 'imported', 'waiting')`, 'WaitingPhoto');
+
+export const countPresentPhotos = (sql: Reader) =>
+  selectJson<number>(sql, 'SELECT count(*) FROM PhotoMeta');
+
+/** For each asset, the key of the row that has its id and fingerprint, or null. */
+export function selectUnchangedKeys(sql: Reader, assets: Identity[]) {
+  const rows = assets.map((asset) => [
+    asset.assetId,
+    asset.creationTime,
+    asset.filename,
+    asset.width,
+    asset.height,
+  ]);
+  return selectJson<(PhotoKey | null)[]>(
+    sql,
+    `SELECT json_group_array((
+       SELECT photoKey FROM PhotoMeta WHERE assetId = value ->> 0
+       AND (creationTime, filename, width, height) IS (value ->> 1, value ->> 2, value ->> 3, value ->> 4)
+     )) FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
 /** Present photos first, then waiting ones. */
 export async function selectKnownPhotos(sql: Reader): Promise<KnownPhoto[]> {
   const present = await selectPhotos(sql, `'present'`, 'PhotoMeta');
-  const waiting = await selectPhotos(sql, `iif(imported, 'imported', 'waiting')`, 'WaitingPhoto');
-  return present.concat(waiting);
+  return present.concat(await selectWaitingPhotos(sql));
 }
 
 export async function selectPhotoAt(sql: Reader, assetId: string): Promise<KnownPhoto | undefined> {

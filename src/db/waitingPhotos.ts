@@ -2,7 +2,6 @@ import type { PhotoKey } from '../domain/photos/photo';
 import type { KeyedPhoto } from '../domain/photos/reconcile';
 import type { Reader, Transaction } from './database';
 import { LIST, selectJson } from './json';
-import { updateScanDigest } from './libraryState';
 import { insertPhotos, PHOTO_COLUMNS, PHOTO_VALUES, photoRow } from './photos';
 import { HAS_TWIN, hasLabels, WAITING } from './shelves';
 
@@ -20,7 +19,6 @@ export async function setAside(tx: Transaction, keys: PhotoKey[], now: number) {
     [list],
   );
   await tx.run(`DELETE FROM PhotoMeta WHERE photoKey IN ${LIST}`, [list]);
-  await updateScanDigest(tx, null);
 }
 
 /** Gives waiting photos their rows back, labels included. */

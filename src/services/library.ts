@@ -4,12 +4,13 @@ import type { Database, Transaction } from '../db/database';
 import { advanceLabelRevision } from '../db/libraryState';
 import { selectUploadedKeys } from '../db/uploads';
 import { Catalog } from '../domain/catalog/catalog';
+import type { KeyedPhoto } from '../domain/photos/reconcile';
 import type { SortOrder } from '../domain/search/query';
 
 const FIRST_SCREEN_PHOTOS = 60;
 
 /** A new one is made after every change, so that React can tell. */
-export interface LibraryView {
+interface LibraryView {
   catalog: Catalog;
   /** In `firstScreen` the catalog holds only the photos at the top of the grid. */
   status: 'loading' | 'firstScreen' | 'ready' | 'failed';
@@ -25,6 +26,12 @@ export function createLibrary(db: Database) {
   function publish(next: LibraryView) {
     view = next;
     changes.setState(advance);
+  }
+
+  function apply(change: (catalog: Catalog) => void) {
+    if (view.status !== 'ready') return;
+    change(view.catalog);
+    publish({ ...view });
   }
 
   async function load(sort: SortOrder) {
@@ -50,13 +57,11 @@ export function createLibrary(db: Database) {
     load,
 
     /** Makes the catalog follow a transaction, if and when it commits. */
-    patch(tx: Transaction, change: (catalog: Catalog) => void) {
-      tx.afterCommit(() => {
-        if (view.status !== 'ready') return;
-        change(view.catalog);
-        publish({ ...view });
-      });
-    },
+    patch: (tx: Transaction, change: (catalog: Catalog) => void) =>
+      tx.afterCommit(() => apply(change)),
+
+    /** Shows stored photos that nobody has seen yet, and that therefore have no labels. */
+    showFresh: (photos: KeyedPhoto[]) => apply((catalog) => catalog.addUnlabelled(photos)),
 
     /** Marks the transaction as one that the automatic copy of the labels must catch up with. */
     async noteLabelsChanged(tx: Transaction) {

@@ -21,8 +21,6 @@ export const photos = `
   CREATE TABLE LibraryState (
     -- The last key given to a photo, present or waiting.
     lastKey        INTEGER NOT NULL DEFAULT 0,
-    -- The hash of the scan that PhotoMeta mirrors exactly, if there is one.
-    scanDigest     TEXT,
     -- The automatic copy of the labels is due while these differ.
     labelRevision  INTEGER NOT NULL DEFAULT 0,
     copiedRevision INTEGER NOT NULL DEFAULT 0

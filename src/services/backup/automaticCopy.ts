@@ -6,10 +6,14 @@ import { coalesce } from '../coalesce';
 import type { Core } from '../core';
 import type { Backup } from './backup';
 
-const QUIET_TIME = 5 * SECOND;
+/** A large copy waits longer, a minute at 100,000 photos. Leaving the app writes it at once. */
+const quietTimeFor = (photos: number) => Math.max(5 * SECOND, 0.6 * photos);
 
 /** Keeps a backup file where the system's own backup finds it. */
-export function createAutomaticCopy({ db, device: { files }, clock }: Core, backup: Backup) {
+export function createAutomaticCopy(
+  { db, device: { files }, clock, library }: Core,
+  backup: Backup,
+) {
   const copyUri = files.backedUpUri('labels.json');
   const draftUri = files.backedUpUri('labels.draft.json');
   let cancelTimer: Unsubscribe = () => {};
@@ -41,7 +45,9 @@ export function createAutomaticCopy({ db, device: { files }, clock }: Core, back
 
     writeWhenQuiet() {
       cancelTimer();
-      cancelTimer = clock.after(QUIET_TIME, () => writeIfDue().catch(() => {}));
+      cancelTimer = clock.after(quietTimeFor(library.view().catalog.size), () =>
+        writeIfDue().catch(() => {}),
+      );
     },
 
     async restoreIntoEmptyDatabase() {

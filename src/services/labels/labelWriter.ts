@@ -9,7 +9,7 @@ import type { PhotoKey, Tag } from '../../domain/photos/photo';
 import type { Core } from '../core';
 
 export type Undo = () => Promise<unknown>;
-export type Plan = (tx: Transaction, catalog: Catalog) => LabelStep[] | Promise<LabelStep[]>;
+type Plan = (tx: Transaction, catalog: Catalog) => LabelStep[] | Promise<LabelStep[]>;
 
 /** What a step really changed: how to take it back, and how the index follows. */
 interface Effect {

@@ -84,5 +84,3 @@ export function createExporter({ device }: Core, temporary: TemporaryFiles) {
     }
   };
 }
-
-export type ExportPhoto = ReturnType<typeof createExporter>;

@@ -11,7 +11,7 @@ import type { UploadHistory } from '../uploads/history';
 import type { Audience } from './exporter';
 
 export type Channel = 'share' | 'email' | 'smallerEmail' | 'files';
-export type SendOutcome = 'handedOver' | 'cancelled' | 'noMailAccount' | 'tooLargeForEmail';
+type SendOutcome = 'handedOver' | 'cancelled' | 'noMailAccount' | 'tooLargeForEmail';
 
 /** Prepares photos and hands them to the share sheet, the mail composer or Files. */
 export function createSending(core: Core, tools: PhotoTools, history: UploadHistory) {

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { selectCatalogRows } from '../../db/catalogRows';
 import type { Transaction } from '../../db/database';
-import { selectLibraryState, updateScanDigest } from '../../db/libraryState';
-import { selectKnownPhotos } from '../../db/photos';
+import { selectLibraryState } from '../../db/libraryState';
 import { bringBack, setAside } from '../../db/waitingPhotos';
 import { canSeePhotos, type PhotoAccess } from '../../device/photoLibrary';
 import { reconcile, type SyncPlan } from '../../domain/photos/reconcile';
@@ -10,6 +9,7 @@ import type { Unsubscribe } from '../../types/subscription';
 import { coalesce } from '../coalesce';
 import type { Core } from '../core';
 import { addFreshAssets, BATCH_SIZE, insertAssets } from './addFreshAssets';
+import { narrowScan } from './narrowScan';
 
 interface SyncState {
   access: PhotoAccess | null;
@@ -22,7 +22,7 @@ interface SyncState {
 /** Mirrors the device library in the database. */
 export function createSync(core: Core) {
   const { db, library, clock } = core;
-  const { photos, system } = core.device;
+  const { photos } = core.device;
   const store = createStore<SyncState>(() => ({
     access: null,
     hasScanned: false,
@@ -50,7 +50,10 @@ export function createSync(core: Core) {
       await setAside(tx, departed, clock.now());
       await bringBack(tx, returned, clock.now());
       const added = await insertAssets(tx, contested, clock.now());
-      const rows = await selectCatalogRows(tx, [...returned.map(({ key }) => key), ...added]);
+      const rows = await selectCatalogRows(
+        tx,
+        [...returned, ...added].map(({ key }) => key),
+      );
       library.patch(tx, (catalog) => {
         catalog.remove(departed);
         catalog.add(rows);
@@ -65,27 +68,24 @@ export function createSync(core: Core) {
     if (!canSeePhotos(access)) return true;
     const amendmentsBefore = amendments;
 
-    const { lastKey, scanDigest } = await db.read(selectLibraryState);
+    const { lastKey } = await db.read(selectLibraryState);
     if (lastKey === 0) await addFreshAssets(core, await photos.list(BATCH_SIZE), () => {});
 
     const assets = await photos.list();
     // Access that is lost meanwhile looks like an empty library.
     if ((await checkAccess()) !== access) return false;
 
-    const digest = await system.sha256Base64(JSON.stringify(assets));
-    if (digest !== scanDigest) {
-      const known = await db.read(selectKnownPhotos);
-      if (amendments !== amendmentsBefore) return false;
+    const relevant = await narrowScan(db, assets);
+    if (amendments !== amendmentsBefore) return false;
 
-      const plan = reconcile(assets, known, clock.now());
-      await relink(plan);
-      await addFreshAssets(core, plan.fresh, (added) => {
-        const left = plan.fresh.length - added;
-        const total = assets.length;
-        store.setState({ progress: left > 0 ? { done: total - left, total } : null });
-      });
-      await db.write((tx) => updateScanDigest(tx, amendments === amendmentsBefore ? digest : null));
-    }
+    const plan = reconcile(relevant.assets, relevant.known, clock.now());
+    await relink(plan);
+    await addFreshAssets(core, plan.fresh, (added) => {
+      const left = plan.fresh.length - added;
+      const total = assets.length;
+      store.setState({ progress: left > 0 ? { done: total - left, total } : null });
+    });
+
     store.setState({ hasScanned: true });
     return true;
   }

@@ -1,4 +1,5 @@
 import type { Transaction } from '../../db/database';
+import { advanceLabelRevision } from '../../db/libraryState';
 import { selectUnfinishedJobs } from '../../db/uploadJobs';
 import {
   insertUploads,
@@ -16,7 +17,8 @@ export function createUploadHistory({ db, library }: Core) {
     async record(tx: Transaction, keys: PhotoKey[], upload: Upload) {
       await insertUploads(tx, keys, upload);
       library.patch(tx, (catalog) => catalog.markUploaded(keys));
-      await library.noteLabelsChanged(tx);
+      // The automatic copy catches up when the app is left, not after every upload.
+      await advanceLabelRevision(tx);
     },
 
     /** Splits photos into those that a cloud lacks and those that it has. */
