@@ -1,6 +1,5 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { setInterval } from 'node:timers';
 import rateLimit from '@fastify/rate-limit';
 import fastify from 'fastify';
 import { DAY } from '../../src/domain/dates/durations';
@@ -60,7 +59,7 @@ export async function buildApp(config: Config, { hosts, now = Date.now, logStrea
   await app.register(uploadRoutes, { providers, sessionFor, uploader, spoolDir });
 
   const expire = () => [grants, attempts].forEach((table) => table.deleteBefore(now() - RETENTION));
-  const daily = setInterval(expire, DAY).unref();
+  const daily = setInterval(expire, DAY);
   expire();
 
   app.addHook('onClose', async () => {

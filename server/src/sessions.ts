@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '../../src/domain/dates/durations';
 import type { Grant, Grants } from './db/grants';
 import type { Cloud } from './providers';
@@ -22,7 +22,9 @@ export function createSessions(grants: Grants) {
     const cached = tokens.get(grant.handleHash);
     if (cached) return cached;
     const token = cloud.oauth.refresh(grant.refreshToken).then((reply): string => {
-      setTimeout(() => drop(grant, token), reply.expires_in * SECOND - MINUTE).unref();
+      void sleep(reply.expires_in * SECOND - MINUTE, null, { ref: false }).then(() =>
+        drop(grant, token),
+      );
       return reply.access_token;
     });
     token.catch(() => drop(grant, token));

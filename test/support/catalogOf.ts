@@ -29,7 +29,7 @@ export function rowsOf(photos: MadePhoto[]): CatalogRows {
   };
 }
 
-export const TODAY = 20240515;
+const TODAY = 20240515;
 
 export const matcherOver = (catalog: Catalog, locale = 'en-US') =>
   new Matcher(catalog, { calendar: calendarFor(locale), today: TODAY });

@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { withSuffix } from '../../../src/domain/sending/fileNames';
 import { Failure } from '../failure';
@@ -77,7 +77,7 @@ export function createDriveFiles(filesUrl: string) {
     const folder = json({ name, mimeType: FOLDER_TYPE, parents: [parent] });
     const { id } = read(driveFile, await call(`${filesUrl}?fields=${FILE_FIELDS}`, folder));
     newFolders.set(key, id);
-    setTimeout(() => newFolders.delete(key), LIST_LAG).unref();
+    void sleep(LIST_LAG, null, { ref: false }).then(() => newFolders.delete(key));
     return id;
   }
 
