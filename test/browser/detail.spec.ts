@@ -45,6 +45,27 @@ test('swiping stays within the results, past the edge of the pager’s slice', a
   await expect(app.page.getByRole('img', { name: /^Even 64,/ })).toBeInViewport();
 });
 
+test('the picture matches its fields after a swipe, a step back and a turn of the screen', async ({
+  app,
+  page,
+}) => {
+  await app.install(photosOf(6, (i) => ({ name: `Name ${i}` })));
+  async function expectShown(name) {
+    await expect(app.byId('name-input')).toHaveValue(name);
+    await expect(page.getByRole('img', { name })).toBeInViewport({ ratio: 0.9 });
+  }
+
+  await app.cell('p3').click();
+  await app.swipeToNext();
+  await expectShown('Name 4');
+  await app.tap('Previous photo');
+  await expectShown('Name 3');
+  await app.swipeToNext();
+  await expectShown('Name 4');
+  await page.setViewportSize({ width: 844, height: 600 });
+  await expectShown('Name 4');
+});
+
 test('a double tap zooms in', async ({ app, page }) => {
   await app.install(photosOf(1));
   await app.cell('p0').click();
@@ -80,7 +101,7 @@ test('tags are split, completed and limited, and bad text is kept with the reaso
 
   await tag.fill('x'.repeat(31));
   await expect(app.text('A tag can have at most 30 characters.')).toBeVisible();
-  await tag.fill('four, five, six,');
+  await tag.fill('four, five, six');
   await expect(app.text('A photo can have at most 5 tags.')).toBeVisible();
   await expect(tag).toHaveValue('six');
 

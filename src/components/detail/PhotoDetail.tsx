@@ -44,14 +44,18 @@ export function PhotoDetail({ photoKey, gridCell }: { photoKey: PhotoKey; gridCe
   const [{ photos, cell: firstCell }] = useState(() =>
     startingPoint(viewer.getState().sequence, photoKey, gridCell),
   );
-  const [{ cell, centre }, setPlace] = useState({ cell: firstCell, centre: firstCell });
+  const [cell, setCell] = useState(firstCell);
+  // Each jump makes a new pager, even one back to the cell where the last began.
+  const [{ centre, jumps }, setPager] = useState({ centre: firstCell, jumps: 0 });
   const photo = usePhoto(photos.keyAt(cell));
 
-  const jumpTo = (next: number) => setPlace({ cell: next, centre: next });
+  const jumpTo = useCallback((next: number) => {
+    setCell(next);
+    setPager((pager) => ({ centre: next, jumps: pager.jumps + 1 }));
+  }, []);
   const swipeTo = useCallback(
-    (next: number) =>
-      setPlace({ cell: next, centre: Math.abs(next - centre) === PAGER_REACH ? next : centre }),
-    [centre],
+    (next: number) => (Math.abs(next - centre) === PAGER_REACH ? jumpTo(next) : setCell(next)),
+    [centre, jumpTo],
   );
 
   return (
@@ -87,7 +91,7 @@ export function PhotoDetail({ photoKey, gridCell }: { photoKey: PhotoKey; gridCe
       >
         {photo || status === 'ready' ? (
           <PhotoPager
-            key={centre}
+            key={jumps}
             photos={photos}
             centre={centre}
             current={cell}
