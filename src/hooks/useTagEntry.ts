@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { admitTags, distinctTags, splitTags, splitTyping } from '../domain/labels/rules';
 import type { ProblemCode } from '../domain/problem';
 
@@ -11,6 +11,8 @@ interface Owner {
 /** Turns typing into tags. Text that cannot become one stays in the field, with the reason. */
 export function useTagEntry({ labels, onAdd, onRemove }: Owner) {
   const [typed, setTyped] = useState('');
+  // Not `typed`: a quick typist's next letter can arrive before the field is cleared.
+  const lastText = useRef('');
   const [problem, setProblem] = useState<ProblemCode | null>(null);
 
   function offer(texts: string[], unfinished = '') {
@@ -30,7 +32,10 @@ export function useTagEntry({ labels, onAdd, onRemove }: Owner) {
 
     type(text: string) {
       const { finished, unfinished } = splitTyping(text);
-      offer(finished, unfinished);
+      const isPastedList = finished.length > 0 && text.slice(0, -1) !== lastText.current;
+      lastText.current = text;
+      if (isPastedList) offer(splitTags(text));
+      else offer(finished, unfinished);
     },
 
     remove(label: string) {

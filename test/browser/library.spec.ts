@@ -142,6 +142,15 @@ test('a database that cannot be opened gets a screen that says so', async ({ app
   await expect(app.text('Tagroll could not open your labels')).toBeVisible();
 });
 
+test('an unexpected error gets a screen with a way back', async ({ app, page }) => {
+  await app.install(photosOf(2));
+  await page.evaluate('String.prototype.normalize = undefined');
+  await app.search('é');
+  await expect(app.text('Something went wrong')).toBeVisible();
+  await app.tap('Back to Library');
+  await expect(app.count).toHaveText('2 photos');
+});
+
 test('the stand-in phone serves one tab, and only its own pages', async ({ app, context }) => {
   await app.install(photosOf(1));
   const second = await context.newPage();

@@ -27,7 +27,8 @@ export function LabelSettings() {
     );
     if (!pending) return;
     await present((close) => <ImportSheet {...pending} close={close} />);
-    await keywords.forgetScan();
+    // A scan that found something is kept until it is imported, since it may have taken long.
+    if (pending.preview.newNames + pending.preview.newTags === 0) await keywords.forgetScan();
   });
 
   const { value: waitingCount } = useLoaded(waiting.count, useLibrary());

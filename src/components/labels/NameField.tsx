@@ -3,10 +3,7 @@ import { nameProblem } from '../../domain/labels/rules';
 import { t } from '../../i18n';
 import { TextField } from '../ui';
 
-interface Props extends Pick<
-  TextInputProps,
-  'autoFocus' | 'onChangeText' | 'onBlur' | 'onSubmitEditing'
-> {
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'onChangeText' | 'onBlur'> {
   value: string;
   /** The longest name that will be stored, when that is more than was typed. */
   longest?: string;
@@ -17,6 +14,7 @@ export function NameField({ longest, ...input }: Props) {
   return (
     <TextField
       testID="name-input"
+      multiline
       icon="text-outline"
       label={t('labels.name')}
       placeholder={t('labels.namePlaceholder')}

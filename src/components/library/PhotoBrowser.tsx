@@ -20,8 +20,9 @@ import { SearchField } from '../search/SearchField';
 import { SearchPanel } from '../search/SearchPanel';
 import { SelectionBar } from '../selection/SelectionBar';
 import { SelectionHeader } from '../selection/SelectionHeader';
-import { Button, Text } from '../ui';
+import { Button } from '../ui';
 import { LibraryPending } from './LibraryPending';
+import { ResultCount } from './ResultCount';
 import { SortMenu } from './SortMenu';
 
 interface Props {
@@ -99,13 +100,7 @@ export function PhotoBrowser({ album, renderHeader, renderBanners, empty }: Prop
         />
         {isReady && <SearchPanel search={search} />}
         <View style={styles.toolbar}>
-          <View aria-live="polite" style={styles.count}>
-            {isReady && (
-              <Text testID="result-count" variant="label" color="quiet" oneLine>
-                {t('common.photos', { count: results.count })}
-              </Text>
-            )}
-          </View>
+          <ResultCount count={results.count} />
           <SortMenu sort={sort} orders={orders} />
           {!isSelecting && (
             <Button
@@ -132,6 +127,5 @@ export function PhotoBrowser({ album, renderHeader, renderBanners, empty }: Prop
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.gutter },
   toolbar: { flexDirection: 'row', alignItems: 'center' },
-  count: { flex: 1 },
   select: { marginRight: -spacing.md },
 });

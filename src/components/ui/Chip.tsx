@@ -23,7 +23,7 @@ export function Pill({ label, count, icon, endIcon, tint, struck }: PillProps) {
       {icon && <Icon name={icon} size={15} tint={text} />}
       <Text
         variant="label"
-        numberOfLines={1}
+
         style={[styles.label, { color: text }, struck && styles.struck]}
       >
         {label}
@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     minHeight: 34,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
-    borderRadius: radius.pill,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.sheet,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   start: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, marginLeft: spacing.xs },
+  title: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.sm },
   page: {
     flexGrow: 1,
     width: '100%',

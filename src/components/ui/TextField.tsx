@@ -35,25 +35,38 @@ export function TextField({
     <View>
       <View style={[styles.box, { backgroundColor: colors.field, borderColor }]}>
         {icon && <Icon name={icon} size={20} color="quiet" />}
-        <TextInput
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={colors.quiet}
-          cursorColor={colors.accent}
-          returnKeyType="done"
-          editable={!input.disabled}
-          blurOnSubmit={!(keepsFocus && input.value)}
-          {...input}
-          onFocus={(event) => {
-            setHasFocus(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setHasFocus(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, { color: colors.text }]}
-        />
+        <View style={styles.entry}>
+          {input.multiline && (
+            // An unseen copy of the text gives a wrapping field its height.
+            <Text
+              aria-hidden
+              style={[styles.wrapped, styles.unseen]}
+            >{`${input.value}\u200b`}</Text>
+          )}
+          <TextInput
+            aria-label={label}
+            placeholder={label}
+            placeholderTextColor={colors.quiet}
+            cursorColor={colors.accent}
+            returnKeyType="done"
+            editable={!input.disabled}
+            blurOnSubmit={!(keepsFocus && input.value)}
+            {...input}
+            onFocus={(event) => {
+              setHasFocus(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setHasFocus(false);
+              onBlur?.(event);
+            }}
+            style={[
+              input.multiline ? [StyleSheet.absoluteFill, styles.wrapped] : styles.oneLine,
+              styles.input,
+              { color: colors.text },
+            ]}
+          />
+        </View>
         {onClear && (
           <IconButton
             small
@@ -82,11 +95,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
+  entry: { flex: 1 },
+  oneLine: { minHeight: size.field - 2, paddingHorizontal: spacing.sm },
+  wrapped: {
     paddingHorizontal: spacing.sm,
+    paddingTop: 13,
+    paddingBottom: 13,
+    lineHeight: typography.body.lineHeight,
+  },
+  unseen: { maxHeight: 4 * size.field, opacity: 0 },
+  input: {
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     // The box shows the focus.

@@ -46,7 +46,7 @@ export const en = {
     allow: 'Continue',
     deniedTitle: 'Tagroll cannot see your photos',
     deniedBody: 'Allow photo access to name, tag and search them.',
-    limited: 'Tagroll sees only some photos.',
+    limited: 'Access is limited',
     selectMore: 'Select more photos',
   },
 
@@ -68,7 +68,7 @@ export const en = {
 
   search: {
     label: 'Search',
-    placeholder: 'Search names, tags and dates',
+    placeholder: 'Search name, tag or date',
     withinAlbum: 'Search this album',
     noMatch: "No photos match '%{text}'",
     noMatchFilters: 'No photos match these filters',
