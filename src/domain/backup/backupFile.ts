@@ -40,7 +40,7 @@ const rowSchema = z.tuple([
 
 const headSchema = z.object({
   format: z.literal(FORMAT),
-  version: z.int().min(1),
+  version: z.coerce.number().min(1),
   photos: z.unknown().optional(),
 });
 
@@ -63,7 +63,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new Problem(text.trimEnd().endsWith('}') ? 'backupNotJson' : 'backupCutOff');
+    const isCutOff = text.trimStart().startsWith('{') && !text.trimEnd().endsWith('}');
+    throw new Problem(isCutOff ? 'backupCutOff' : 'backupNotJson');
   }
 }
 
