@@ -12,21 +12,8 @@ import { keepCopy, requestedRange } from './files';
 
 type ById = FastifyRequest<{ Params: { id: string } }>;
 
-const assetOf = ({
-  assetId,
-  creationTime,
-  modificationTime,
-  filename,
-  width,
-  height,
-}: Item): Asset => ({
-  assetId,
-  creationTime,
-  modificationTime,
-  filename,
-  width,
-  height,
-});
+const assetOf = ({ source, origin, name, tags, ...asset }: Item & { origin?: string }): Asset =>
+  asset;
 
 /** What the stand-in camera sees: two upright pictures of the demo set. */
 const SCENES = { back: 37, front: 22 };
