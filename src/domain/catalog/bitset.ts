@@ -63,11 +63,12 @@ export class RankedSet {
     const before = new Int32Array(bits.length + 1);
     let count = 0;
     let words = 0;
+    const ones = ONES;
     for (let i = 0, end = bits.length; i < end; i++) {
       const word = bits[i];
       if (word === 0) continue;
       filled[words] = i;
-      before[++words] = count += ONES[word & 0xffff] + ONES[word >>> 16];
+      before[++words] = count += ones[word & 0xffff] + ones[word >>> 16];
     }
     this.filled = filled.subarray(0, words);
     this.before = before;

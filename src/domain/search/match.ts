@@ -7,8 +7,8 @@ import type { Filter, Lack, Query } from './query';
 import { piecesOf } from './spellings';
 import { findDatePhrase, tokensOf, type SearchContext } from './tokens';
 
-const MOST_REMEMBERED = 100;
-const FIRST_LETTER = /^[a-z\d]$/;
+/** About 3 MB at 100,000 photos. */
+const MOST_REMEMBERED = 256;
 
 interface Term {
   id: string;
@@ -92,11 +92,6 @@ export class Matcher {
 
   /** The photos that match every term. The set is remembered, and must not be changed. */
   private all(terms: Term[]): Bitset {
-    const { remembered } = this;
-    if (remembered.size > MOST_REMEMBERED) {
-      for (const id of remembered.keys()) if (!FIRST_LETTER.test(id)) remembered.delete(id);
-    }
-
     const both = (earlier: Term, next: Term): Term => ({
       id: `${earlier.id}\t${next.id}`,
       find: () => intersect(this.recall(earlier).slice(), this.recall(next)),
@@ -105,8 +100,13 @@ export class Matcher {
   }
 
   private recall({ id, find }: Term): Bitset {
-    const found = this.remembered.get(id) ?? find();
-    this.remembered.set(id, found);
+    const { remembered } = this;
+    const found = remembered.get(id) ?? find();
+    // A map keeps its order of entry, so the first id is the one unused for longest.
+    remembered.delete(id);
+    remembered.set(id, found);
+    const [stalest] = remembered.keys();
+    if (remembered.size > MOST_REMEMBERED) remembered.delete(stalest);
     return found;
   }
 
