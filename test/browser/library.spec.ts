@@ -99,6 +99,7 @@ test('the scrubber reaches the far end in one drag, and says where it is', async
     year: 'numeric',
   });
   await expect(app.byId('scrubber-label')).toHaveText(month);
+  await expect(app.byId('scrub-preview').locator(`img[src*="/${library[0].id}/"]`)).toBeVisible();
   await finger.up();
   await expect(app.cell(library[0].id)).toBeInViewport();
   expect(await app.cells.count()).toBeLessThan(200);

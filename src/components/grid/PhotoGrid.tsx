@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -18,6 +18,7 @@ import type { SelectionStore } from '../../store/selectionStore';
 import { describeHeading, describePhoto } from './describe';
 import { PhotoCell } from './PhotoCell';
 import { Scrubber } from './Scrubber';
+import { ScrubPreview } from './ScrubPreview';
 import { SectionHeading } from './SectionHeading';
 import { useSlideSelection } from './useSlideSelection';
 
@@ -57,12 +58,12 @@ export function PhotoGrid({
   const list = useRef<VirtualizedList<number>>(null);
   const [{ width, height }, onLayout] = useSize(useSafeAreaFrame());
   const isSelecting = useStore(selection, ({ isActive }) => isActive);
-  const [isScrubbing, setScrubbing] = useState(false);
   const progress = useSharedValue(0);
 
   // A new search paints its first screen before the rest of the grid is sized.
   const isFirstPaint = useDeferredValue(resetKey) !== resetKey;
-  const wantedCells = isFirstPaint ? COLUMNS * Math.ceil((COLUMNS * height) / width) : Infinity;
+  const screenful = COLUMNS * Math.ceil((COLUMNS * height) / width);
+  const wantedCells = isFirstPaint ? screenful : Infinity;
   const sections = useMemo(() => results.sectionsFor(wantedCells), [results, wantedCells]);
   const layout = useMemo(() => new GridLayout(sections.map(sizeOf), width), [sections, width]);
   const clearHeight = height - bottomInset;
@@ -114,8 +115,11 @@ export function PhotoGrid({
     );
   }
 
+  const rowAt = (share: number) =>
+    layout.row(layout.rowIndexAt(share < 1 ? share * maxOffset : layout.height));
+
   function labelAt(share: number): string {
-    const row = layout.row(layout.rowIndexAt(share < 1 ? share * maxOffset : layout.height));
+    const row = rowAt(share);
     const { heading } = sections[row.section];
     const name = heading.kind === 'named' && catalog.names.of(results.keyAt(row.firstCell));
     return name ? initialOf(name) : describeHeading(heading, dates);
@@ -134,8 +138,7 @@ export function PhotoGrid({
             getItemLayout={rowPlace}
             keyExtractor={String}
             renderItem={renderRow}
-            // While scrubbing, rows beside the screen would never be seen.
-            windowSize={isScrubbing ? 1 : 3}
+            windowSize={5}
             scrollEnabled={!isSliding}
             scrollEventThrottle={16}
             showsVerticalScrollIndicator={false}
@@ -155,8 +158,9 @@ export function PhotoGrid({
           progress={progress}
           height={clearHeight}
           labelAt={labelAt}
-          isDragging={isScrubbing}
-          setDragging={setScrubbing}
+          previewAt={(share) => (
+            <ScrubPreview photos={results} firstCell={rowAt(share).firstCell} count={screenful} />
+          )}
           onScrub={(share) => scrollTo(share * maxOffset)}
         />
       )}
