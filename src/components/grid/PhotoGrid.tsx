@@ -8,7 +8,6 @@ import { clamp } from '../../domain/geometry';
 import { isLabelled } from '../../domain/labels/steps';
 import type { PhotoKey } from '../../domain/photos/photo';
 import type { Results } from '../../domain/search/results';
-import type { Section } from '../../domain/search/sections';
 import { initialOf } from '../../domain/search/sortKey';
 import { COLUMNS, GridLayout } from '../../domain/selection/gridLayout';
 import { useLibrary } from '../../hooks/useLibrary';
@@ -36,7 +35,6 @@ interface Props {
   onScrollStart?(): void;
 }
 
-const sizeOf = ({ size }: Section) => size;
 const rowIndex = (_: GridLayout, index: number) => index;
 const rowCount = (layout: GridLayout) => layout.rowCount;
 
@@ -65,7 +63,14 @@ export function PhotoGrid({
   const screenful = COLUMNS * Math.ceil((COLUMNS * height) / width);
   const wantedCells = isFirstPaint ? screenful : Infinity;
   const sections = useMemo(() => results.sectionsFor(wantedCells), [results, wantedCells]);
-  const layout = useMemo(() => new GridLayout(sections.map(sizeOf), width), [sections, width]);
+  const layout = useMemo(
+    () =>
+      new GridLayout(
+        sections.map(({ size }) => Math.min(size, wantedCells)),
+        width,
+      ),
+    [sections, wantedCells, width],
+  );
   const clearHeight = height - bottomInset;
   const maxOffset = Math.max(0, layout.height - clearHeight);
   const scrollTo = useCallback(
@@ -138,7 +143,7 @@ export function PhotoGrid({
             getItemLayout={rowPlace}
             keyExtractor={String}
             renderItem={renderRow}
-            windowSize={5}
+            windowSize={3}
             scrollEnabled={!isSliding}
             scrollEventThrottle={16}
             showsVerticalScrollIndicator={false}

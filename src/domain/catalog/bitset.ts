@@ -99,16 +99,22 @@ export class RankedSet {
     const { bits, filled } = this;
     let count = 0;
     for (let i = filled.length - 1; i >= 0; i--) {
-      const word = bits[filled[i]] & other[filled[i]];
+      const index = filled[i];
+      const word = bits[index] & other[index];
       count += ONES[word & 0xffff] + ONES[word >>> 16];
     }
     return count;
   }
 
   /** The values at the members' positions, in order. */
-  collect<Value>(values: Value[]): Value[] {
+  collect<Value>(values: Value[], within = this.bits): Value[] {
     const collected: Value[] = [];
-    this.filled.forEach((index) => collectWord(collected, values, index, this.bits[index]));
+    const { bits, filled } = this;
+    for (let i = 0, end = filled.length; i < end; i++) {
+      const index = filled[i];
+      const word = bits[index] & within[index];
+      if (word !== 0) collectWord(collected, values, index, word);
+    }
     return collected;
   }
 }

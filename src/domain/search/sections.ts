@@ -59,22 +59,21 @@ function unlabelled(
   return { size: rest.count, keyAt: (offset) => keys[rest.select(offset)] };
 }
 
-function fewNamed({ names, timeline }: Catalog, found: RankedSet): Photos {
-  const [order, places, named] = [names.order(), names.places(), names.named()];
-  const keys = found
-    .collect(timeline.columns.keys)
-    .filter((key) => has(named, timeline.positions[key]));
+function fewNamed({ names, timeline }: Catalog, found: RankedSet): Photos['keyAt'] {
+  const [order, places] = [names.order(), names.places()];
+  const keys = found.collect(timeline.columns.keys, names.named());
   const sorted = new Int32Array(keys).map((key) => places[key]).sort();
-  return { size: keys.length, keyAt: (offset) => order[sorted[offset]] };
+  return (offset) => order[sorted[offset]];
 }
 
-function manyNamed({ names, timeline }: Catalog, found: RankedSet): Photos {
-  const everyNamed = names.order();
+function manyNamed({ names, timeline }: Catalog, found: RankedSet): Photos['keyAt'] {
+  const order = names.order();
   const keys: PhotoKey[] = [];
   let searched = 0;
 
-  function keyAt(offset: number): PhotoKey {
-    const [order, { bits }, { positions }] = [everyNamed, found, timeline];
+  return (offset) => {
+    const { bits } = found;
+    const { positions } = timeline;
     let next = searched;
     for (
       let missing = offset + 1 - keys.length, end = order.length;
@@ -86,15 +85,14 @@ function manyNamed({ names, timeline }: Catalog, found: RankedSet): Photos {
     }
     searched = next;
     return keys[offset];
-  }
-
-  return { size: found.countWithin(names.named()), keyAt };
+  };
 }
 
 function byName(catalog: Catalog, found: RankedSet): Generator<Section> {
   const { timeline } = catalog;
   const hasName = catalog.names.named();
-  const named = (found.count > FEW_PHOTOS ? manyNamed : fewNamed)(catalog, found);
+  const size = found.countWithin(hasName);
+  const named = { size, keyAt: (size > FEW_PHOTOS ? manyNamed : fewNamed)(catalog, found) };
 
   function* sections(): Generator<Section> {
     if (named.size > 0) yield { heading: { kind: 'named' }, ...named };

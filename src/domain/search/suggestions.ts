@@ -75,8 +75,7 @@ export class Suggester {
   }
 
   private counted(filter: Filter, text: string): Suggestion {
-    const bits = intersect(this.matcher.filter(filter), this.matching(text).bits);
-    return { filter, text, count: new RankedSet(bits).count };
+    return { filter, text, count: this.matching(text).countWithin(this.matcher.filter(filter)) };
   }
 
   private tags(): Suggestion[] {
