@@ -7,8 +7,9 @@ import { launchOptions, PHONE } from '../test/browser/support/chromium';
 import { Tagroll } from '../test/browser/support/tagroll';
 import { tour } from '../test/browser/support/tour';
 
-const OUTPUT = 'docs/screenshots';
+const OUTPUT = 'dev/screenshots';
 const SCREENS = ['library', 'search', 'selection', 'detail', 'crop'];
+const THUMBNAIL_TIME = 2500;
 
 async function takeScreenshots() {
   mkdirSync(OUTPUT, { recursive: true });
@@ -22,7 +23,7 @@ async function takeScreenshots() {
 
   await tour(new Tagroll(page, host.url), async (screen) => {
     if (!SCREENS.includes(screen)) return;
-    await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await page.waitForTimeout(THUMBNAIL_TIME);
     await sharp(await page.screenshot({ animations: 'disabled' }))
       .webp()
       .toFile(`${OUTPUT}/${screen}.webp`);
