@@ -70,7 +70,7 @@ function labelsIn({ xmp, iptc, exif }: ExpandedTags): Pick<Metadata, 'title' | '
     textsOf(itemsOf(xmp?.subject)),
     textsOf([iptc?.Keywords].flat()),
     exif?.XPKeywords?.description.split(';') ?? [],
-    textsOf(itemsOf(xmp?.hierarchicalSubject)).map((path) => path.replace(/.*\|/, '')),
+    textsOf(itemsOf(xmp?.hierarchicalSubject)).map((path) => path.slice(path.lastIndexOf('|') + 1)),
   );
   return { title, keywords };
 }
