@@ -69,13 +69,10 @@ function pairEditedInPlace(pairing: Pairing<Asset>, assets: Asset[], known: Know
       const value = asset[field];
       const [photo, ...others] = knownWith.get(value) ?? [];
       const isItsAlone = value && others.length === 0 && assetsWith.get(value)?.length === 1;
-      if (
-        isItsAlone &&
-        byId.get(asset.assetId)?.includes(photo) &&
-        !pairing.knownBySeen.has(asset)
-      ) {
-        pairing.pair(asset, photo);
-      }
+      if (!isItsAlone || !byId.get(asset.assetId)?.includes(photo)) continue;
+      // Another phone's library can well have its own "IMG_0001.jpg" under the same id.
+      if (field === 'filename' && photo.state === 'imported') continue;
+      if (!pairing.knownBySeen.has(asset)) pairing.pair(asset, photo);
     }
   }
 }

@@ -62,6 +62,11 @@ test('only a photo from a backup is compared loosely', () => {
   expect(outcome([a], [onAndroid], 'waiting').moved).toEqual({});
 });
 
+test('an id and a file name from a backup do not make another photo the same one', () => {
+  const namesake = { ...a, creationTime: b.creationTime };
+  expect(outcome([a], [namesake], 'imported')).toEqual({ ...NOTHING, new: ['1'] });
+});
+
 test('a photo keeps its calendar day under a new id, and takes a date that the owner corrected', () => {
   const known = [{ ...newPhoto(a, 1, 0), day: 20191231, state: 'present' }];
   expect(reconcile([at(a, '9')], known, 0).returned[0].day).toBe(20191231);
