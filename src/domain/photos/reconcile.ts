@@ -67,8 +67,9 @@ function pairEditedInPlace(pairing: Pairing<Asset>, assets: Asset[], known: Know
     const knownWith = groupBy(known, (photo) => photo[field]);
     for (const asset of changed) {
       const value = asset[field];
-      const [photo, ...others] = knownWith.get(value) ?? [];
-      const isItsAlone = value && others.length === 0 && assetsWith.get(value)?.length === 1;
+      const sharers = knownWith.get(value) ?? [];
+      const [photo] = sharers;
+      const isItsAlone = value && sharers.length === 1 && assetsWith.get(value)?.length === 1;
       if (!isItsAlone || !byId.get(asset.assetId)?.includes(photo)) continue;
       // Another phone's library can well have its own "IMG_0001.jpg" under the same id.
       if (field === 'filename' && photo.state === 'imported') continue;
