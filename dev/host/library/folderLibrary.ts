@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { open, readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import sharp from 'sharp';
+import { isoOfWallClock } from '../../../src/domain/dates/stamp';
 import { readMetadata } from '../../../src/domain/metadata/metadata';
 import type { Item } from './cameraRoll';
 
@@ -21,7 +22,7 @@ export async function itemOfFile(path: string, assetId: string): Promise<Item> {
       );
       return buffer.subarray(0, bytesRead);
     });
-    const iso = wallClock?.replace(/^(\d+):(\d+):(\d+) /, '$1-$2-$3T');
+    const iso = wallClock && isoOfWallClock(wallClock);
     const size = await sharp(path)
       .metadata()
       .catch(() => null);

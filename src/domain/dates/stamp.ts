@@ -13,11 +13,14 @@ const FURTHEST_ZONE = 14 * 60;
 const isoAt = (time: number, offsetMinutes: number) =>
   new Date(time + offsetMinutes * MINUTE).toISOString().slice(0, 19);
 
+export const isoOfWallClock = (wallClock: string) =>
+  wallClock.replace(/^(\d+):(\d+):(\d+) /, '$1-$2-$3T');
+
 const phoneOffsetAt = (time: number) => -Math.round(new Date(time).getTimezoneOffset());
 
 /** The zone in which a file's clock showed `takenAt`; null if the photo was redated since. */
 function zoneOf(wallClock: string, takenAt: number): number | null {
-  const asUtc = Date.parse(`${wallClock.replace(/^(\d+):(\d+):(\d+) /, '$1-$2-$3T')}Z`);
+  const asUtc = Date.parse(`${isoOfWallClock(wallClock)}Z`);
   const minutes = (asUtc - takenAt) / MINUTE;
   const zone = Math.round(minutes / QUARTER_HOUR) * QUARTER_HOUR;
   return Math.abs(zone) <= FURTHEST_ZONE && Math.abs(zone - minutes) < 1 ? zone : null;
