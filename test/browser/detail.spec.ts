@@ -75,10 +75,12 @@ test('a double tap zooms in', async ({ app, page }) => {
   await expect.poll(async () => (await picture.boundingBox()).width).toBeGreaterThan(1000);
 });
 
-test('going back keeps the grid’s place', async ({ app }) => {
+test('going back keeps the grid’s place', async ({ app, page }) => {
   await app.install(photosOf(400));
   await expect(app.count).toHaveText('400 photos');
   await app.byId('grid').evaluate((grid) => (grid.scrollTop = 4800));
+  // react-native-web reports a scroll's end 100 ms late, and a grid hidden by then reports 0.
+  await page.waitForTimeout(400);
   await app.cell('p205').click();
   await app.byId('name-input').fill('Here');
   await app.tap('Back');
